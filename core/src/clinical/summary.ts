@@ -1,0 +1,34 @@
+import { getRecordTime, type PatientRecords, type VitalRecord } from '../schemas/records';
+import { getLocalDay, getWallClockMs } from '../time';
+import { sumUfByDay } from './ultrafiltration';
+
+export interface PatientSummary {
+  /** `null` when the day has no sessions. */
+  todayUfMl: number | null;
+  todaySessionCount: number;
+  /** The latest day before today that has sessions. */
+  previousUf: { day: string; ufMl: number } | null;
+  lastPressure: VitalRecord | undefined;
+  lastWeight: VitalRecord | undefined;
+  /** The time of the latest record of any kind; a date without a time for a lab. */
+  lastRecordAt: string | undefined;
+}
+
+/** Computes the latest figures. Each list in `records` must be sorted newest first. */
+export function summarizeRecords(records: PatientRecords, today: string): PatientSummary {
+  const { vitals, exchanges, labs } = records;
+  const totals = sumUfByDay(exchanges);
+  const previous = [...totals].find(([day]) => day < today);
+  const latestTimes = [vitals[0], exchanges[0], labs[0]]
+    .flatMap((record) => (record ? [getRecordTime(record)] : []))
+    .sort((first, second) => getWallClockMs(second) - getWallClockMs(first));
+
+  return {
+    todayUfMl: totals.get(today) ?? null,
+    todaySessionCount: exchanges.filter(({ startedAt }) => getLocalDay(startedAt) === today).length,
+    previousUf: previous ? { day: previous[0], ufMl: previous[1] } : null,
+    lastPressure: vitals.find((vital) => vital.systolic !== null || vital.diastolic !== null),
+    lastWeight: vitals.find((vital) => vital.weightKg !== null),
+    lastRecordAt: latestTimes[0],
+  };
+}
