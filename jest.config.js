@@ -1,0 +1,12 @@
+// Tests that run in Node. The app's own tests run under jest-expo: see app/jest.config.js.
+export default {
+  roots: ['core', 'server', 'console', 'dev', 'test'],
+  testMatch: ['**/test/**/*.test.js'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: {
+    '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false }],
+  },
+  testTimeout: 60_000,
+  // Each server under test opens up to 13 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 3,
+};

@@ -1,0 +1,41 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees a patient's row lock when the process that holds it hangs or loses its network. */
+const IDLE_IN_TRANSACTION_TIMEOUT_MS = 60_000;
+
+/** Returns dates and timestamps in their wire format, and counts and sums as numbers. */
+function createTypeParsers() {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  return types;
+}
+
+export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
+  // Like psql, use the OS user when the URL names none. pg only reads the USER variable.
+  pg.defaults.user ??= URL.parse(databaseUrl)?.username ? undefined : userInfo().username;
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    // Statements issued together on one connection share a round trip.
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
+    application_name: 'cleartide',
+    types: createTypeParsers(),
+  });
+
+  // A lost connection also rejects its queries, where it is handled. Without these listeners its
+  // "error" event would end the process.
+  const ignoreError = () => undefined;
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+  return pool;
+}

@@ -1,0 +1,41 @@
+import type { Delivery, ServerEvent, SocketServer } from './socketServer';
+
+/** Events for the other processes are collected for this long and share one NOTIFY. */
+const RELAY_INTERVAL_MS = 10;
+
+/**
+ * Sends events to sessions. Each socket is in one room, named by its session id, and callers read
+ * the permitted sessions from the database for every event, so no subscription outlives access.
+ */
+export interface Publisher {
+  publish(sessionIds: string[], events: ServerEvent[]): void;
+  disconnect(sessionIds: string[]): void;
+}
+
+export function createPublisher(io: SocketServer): Publisher {
+  let relayQueue: Delivery[] = [];
+
+  function deliverLocally({ sessionIds, events }: Delivery): void {
+    for (const [name, payload] of events) io.local.to(sessionIds).emit(name, payload as never);
+  }
+
+  function flushRelayQueue(): void {
+    io.serverSideEmit('deliver', relayQueue);
+    relayQueue = [];
+  }
+
+  io.on('deliver', (deliveries) => deliveries.forEach(deliverLocally));
+
+  // Socket.IO treats an empty list of rooms as every socket, hence the length checks.
+  return {
+    publish(sessionIds, events) {
+      if (sessionIds.length === 0 || events.length === 0) return;
+      deliverLocally({ sessionIds, events });
+      if (relayQueue.length === 0) setTimeout(flushRelayQueue, RELAY_INTERVAL_MS);
+      relayQueue.push({ sessionIds, events });
+    },
+    disconnect(sessionIds) {
+      if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createTokens } from './auth/tokens';
+import type { ServerContext, ServerDependencies } from './context';
+import { migrateDatabase } from './db/migrate';
+import { createExpressApp } from './http/expressApp';
+import { createRateLimits } from './http/rateLimits';
+import { startWorker } from './jobs/worker';
+import { createNoticeTasks } from './notices/noticeTasks';
+import { createPublisher } from './realtime/publisher';
+import { acceptConnections } from './realtime/connections';
+import { createSocketServer } from './realtime/socketServer';
+import { routes, socketEvents } from './routes';
+
+/** How long requests in progress may take to finish once the server is closing. */
+const DRAIN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+/** Longer than the 60 seconds for which common proxies reuse a connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface RunningServer {
+  url: string;
+  /** Finishes requests and jobs in progress. The caller ends the pool that it handed in. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, then serves HTTP and Socket.IO and runs background jobs. */
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { settings, pool, logger } = dependencies;
+  await migrateDatabase(pool);
+
+  const { io, closeAdapter } = createSocketServer(dependencies);
+  const context: ServerContext = {
+    ...dependencies,
+    tokens: createTokens(settings.authSecret),
+    rateLimits: createRateLimits(pool),
+    publisher: createPublisher(io),
+  };
+  acceptConnections(io, context, socketEvents);
+
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createExpressApp(context, routes)
+  );
+  io.attach(httpServer);
+  const worker = await startWorker(pool, logger, createNoticeTasks(context));
+  await once(httpServer.listen(settings.port, settings.host), 'listening');
+
+  async function close() {
+    // Node closes only the connections that are idle at this moment, so keep checking.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    httpServer.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close')
+    );
+    await io.close();
+    clearInterval(idleTimer);
+    clearTimeout(drainTimer);
+    await Promise.all([worker.stop(), closeAdapter()]);
+  }
+
+  const { address, family, port } = httpServer.address() as AddressInfo;
+  return { url: `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`, close };
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+let lastTimestampMs = 0;
+
+/** Returns the current time, and a later one at every call. */
+export function createTimestamp() {
+  lastTimestampMs = Math.max(Date.now(), lastTimestampMs + 1);
+  return new Date(lastTimestampMs).toISOString();
+}
+
+export function getTimeHoursAgo(hours) {
+  return new Date(Date.now() - hours * 3_600_000).toISOString();
+}
+
+function buildVersion() {
+  return { id: randomUUID(), updatedAt: createTimestamp() };
+}
+
+export function buildVitals(fields = { pulse: 70 }) {
+  return { ...buildVersion(), takenAt: createTimestamp(), ...fields };
+}
+
+export function buildExchange(fields) {
+  const defaults = { strengthPct: 1.5, fillMl: 2000, drainMl: 2150, effluent: 'clear' };
+  return { ...buildVersion(), startedAt: createTimestamp(), ...defaults, ...fields };
+}
+
+export function buildLab(fields) {
+  return {
+    ...buildVersion(),
+    sampledOn: '2026-03-10',
+    test: 'potassium',
+    value: 4.5,
+    unit: 'mmol/L',
+    ...fields,
+  };
+}
+
+export function buildProfile(clinicCode, fields) {
+  return {
+    displayName: 'Ann Lee',
+    birthDate: '1956-04-12',
+    sex: 'female',
+    modality: 'CAPD',
+    dialysisStart: '2024-02-01',
+    dryWeightKg: 60,
+    timeZone: 'UTC',
+    clinicCode,
+    ...fields,
+  };
+}
+
+export function createEmailAddress() {
+  return `user-${randomUUID()}@example.org`;
+}
