@@ -14,6 +14,7 @@ import {
   type Quantity,
   type UnitPreferences,
 } from './clinical/units';
+import { parseTypedNumber } from './entry/numberEntry';
 import { createDateFormatter } from './i18n/dateFormatter';
 import type { Language } from './i18n/languages';
 import { getSharedTranslator } from './i18n/sharedTranslator';
@@ -72,6 +73,12 @@ export function createFormatter(language: Language, units: UnitPreferences = DEF
     return value === null || value === undefined ? '' : formatValue(measure, value);
   }
 
+  /** Returns the text with which a form field shows a lab value. 1.234 is ambiguous; 1.2340 is not. */
+  function formatLabInput(value: number): string {
+    const text = formatNumber(value);
+    return 'problem' in parseTypedNumber(text, 'lab') ? `${text}0` : text;
+  }
+
   function formatPressure({ systolic, diastolic }: Pick<VitalRecord, 'systolic' | 'diastolic'>) {
     return `${systolic ?? '–'}/${diastolic ?? '–'}`;
   }
@@ -117,6 +124,7 @@ export function createFormatter(language: Language, units: UnitPreferences = DEF
     formatValue,
     formatMeasurement,
     formatInput,
+    formatLabInput,
     formatPressure,
     formatUf,
     formatWeightDifference,

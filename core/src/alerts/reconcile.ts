@@ -63,11 +63,13 @@ function getResolution(alert: Alert, trigger: AlertTrigger, finding?: Finding): 
 function reconcileSameSubject(alert: Alert, finding: Finding): AlertChange[] {
   const isWorse =
     finding.rule === 'low' ? finding.value < alert.value : finding.value > alert.value;
-  if (finding.rule !== alert.rule || (isWorse && alert.state === 'acknowledged')) {
+  // Whoever acknowledged or reviewed the alert has not seen the worse value.
+  const isSeen = alert.state === 'acknowledged' || alert.reviewedAt !== null;
+  if (finding.rule !== alert.rule || (isWorse && isSeen)) {
     return [{ type: 'open', finding }];
   }
-  const fields = ['value', 'limit', 'sourceId', 'measuredAt'] as const;
-  const isUnchanged = fields.every((field) => finding[field] === alert[field]);
+  const fields = ['value', 'limit', 'labUnit', 'sourceId', 'measuredAt'] as const;
+  const isUnchanged = fields.every((field) => (finding[field] ?? null) === alert[field]);
   return isUnchanged ? [] : [{ type: 'update', finding }];
 }
 

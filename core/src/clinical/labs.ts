@@ -21,7 +21,7 @@ interface LabDefinition {
   factors: Record<string, string>;
   /** Values outside this range, in `baseUnit`, are more often typing errors than results. */
   plausibleRange: [number, number];
-  /** Other names of the test, in the form that `normalizeTestName` returns. */
+  /** Other names of the test, in lower case and without accents, spaces or punctuation. */
   aliases: string[];
 }
 
@@ -84,32 +84,46 @@ export const LAB_DEFINITIONS: Record<LabTest, LabDefinition> = {
     baseUnit: 'per week',
     factors: {},
     plausibleRange: [0.5, 5],
-    aliases: ['weeklyktv', 'totalktv', 'ktvsemanal'],
+    aliases: ['weeklyktv', 'ktvweekly', 'ktvurea', 'ktvsemanal'],
   },
 };
 
-/** Words for the specimen, such as "serum" in "Serum potassium". */
-const SPECIMEN_PATTERN = /^(serum|plasma|blood|血清|血)|(serum|level|serico|serica|ensangre)$/g;
+/** Words that leave a test the same: the blood specimen, "level" and the like, in each language. */
+const QUALIFIER_PATTERN =
+  /\b(serum|plasma|blood|total|levels?|in|seric[oa]|suero|sangre|nivel|en|de)\b|^[spb]-(?=\w)|血清|血浆|^血(?![红色])|离子$/g;
+const UNIT_PATTERN = /\b(meq|[mpu]mol|[mnp]?g)\/[dm]?l\b/g;
 
-function normalizeTestName(name: string): string {
+function splitTestName(name: string): string[] {
   return name
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .replace(/\p{M}/gu, '')
+    .replaceAll('μ', 'u')
+    .replace(UNIT_PATTERN, ' ')
+    .replace(QUALIFIER_PATTERN, ' ')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => word !== '');
 }
 
-function findByAlias(alias: string): LabTest | undefined {
-  return LAB_TESTS.find((test) => test === alias || LAB_DEFINITIONS[test].aliases.includes(alias));
+/** Returns whether `words` consists of nothing but `aliases`, each spanning one or more words. */
+function consistsOfAliases(words: string[], aliases: string[]): boolean {
+  return words.some(
+    (_, index) =>
+      aliases.includes(words.slice(0, index + 1).join('')) &&
+      (index === words.length - 1 || consistsOfAliases(words.slice(index + 1), aliases))
+  );
 }
 
-/** Returns the listed test that `name` denotes, such as "K", "Haemoglobin" or "Potassium (K+)". */
+/**
+ * Returns the listed test that `name` denotes, such as "K", "Haemoglobin" or "Potassium (K+)".
+ * Every word must agree: "Potassium (urine)" is another test than serum potassium.
+ */
 export function findLabTest(name: string): LabTest | undefined {
-  const parts = name.normalize('NFKC').split(/[()]/).map(normalizeTestName);
-  const tests = parts
-    .filter((part) => part.replace(SPECIMEN_PATTERN, '') !== '')
-    .map((part) => findByAlias(part) ?? findByAlias(part.replace(SPECIMEN_PATTERN, '')));
-  // Every part must agree: "Potassium (urine)" is another test than serum potassium.
-  return tests.every((test) => test === tests[0]) ? tests[0] : undefined;
+  if (isLabTest(name)) return name;
+  const words = splitTestName(name);
+  return LAB_TESTS.find((test) =>
+    consistsOfAliases(words, [test, ...LAB_DEFINITIONS[test].aliases])
+  );
 }
 
 export function isLabTest(name: string): name is LabTest {

@@ -1,9 +1,11 @@
 import type { CareRecord, PlannedExchange } from '../schemas/care';
 import type { DialysisSession } from '../schemas/records';
-import { getClockTime, getLocalDay, getMinuteOfDay } from '../time';
+import { getClockTime, getMinuteOfDay, getWallClockMs, MINUTE_MS } from '../time';
 import type { BagStrength } from './bags';
 
 const MINUTES_PER_DAY = 24 * 60;
+/** How long before midnight an exchange planned for the next day can be done. */
+const EARLY_TOLERANCE_MINUTES = 120;
 const HABIT_WINDOW_MINUTES = 120;
 const HABIT_SAMPLE_SIZE = 5;
 /** About two weeks of exchanges. Older ones may follow another regimen. */
@@ -14,13 +16,9 @@ export function findCurrentPrescription(careRecords: readonly CareRecord[]) {
   return careRecords.find(({ type, withdrawnAt }) => type === 'prescription' && !withdrawnAt);
 }
 
-function getMinutesApart(firstClockTime: string, secondClockTime: string): number {
-  return Math.abs(getMinuteOfDay(firstClockTime) - getMinuteOfDay(secondClockTime));
-}
-
-/** Like `getMinutesApart`, but wraps at midnight: 23:30 and 00:30 are 60 minutes apart. */
+/** Wraps at midnight: 23:30 and 00:30 are 60 minutes apart. */
 function getCyclicMinutesApart(firstClockTime: string, secondClockTime: string): number {
-  const minutes = getMinutesApart(firstClockTime, secondClockTime);
+  const minutes = Math.abs(getMinuteOfDay(firstClockTime) - getMinuteOfDay(secondClockTime));
   return Math.min(minutes, MINUTES_PER_DAY - minutes);
 }
 
@@ -37,32 +35,50 @@ export interface PlanProgress {
 }
 
 /**
- * Matches each manual exchange of `day` to the planned exchange nearest in clock time, or to the
- * following one when that is already matched. `plan` is sorted by time.
+ * Returns whether an exchange belongs to the plan of `day`. One at 00:30 can be the previous day's
+ * last, done late, and one at 23:50 the next day's first, done early.
+ */
+function belongsToPlanDay(plan: readonly PlannedExchange[], startedAt: string, day: string) {
+  const planned = plan[findNearestIndex(plan, getClockTime(startedAt))];
+  if (!planned) return false;
+  const minuteOfDay = (getWallClockMs(startedAt) - getWallClockMs(day)) / MINUTE_MS;
+  const delayMinutes = minuteOfDay - getMinuteOfDay(planned.time);
+  if (minuteOfDay < 0) return delayMinutes >= -EARLY_TOLERANCE_MINUTES;
+  return Math.abs(delayMinutes) <= MINUTES_PER_DAY / 2;
+}
+
+/**
+ * Matches the manual exchanges of `day` to the plan, in order: each to the planned exchange nearest
+ * in clock time that leaves one for every later exchange. `plan` is sorted by time.
  */
 export function computePlanProgress(
   plan: readonly PlannedExchange[],
   sessions: readonly DialysisSession[],
   day: string
 ): PlanProgress {
-  const exchanges = plan.map((planned) => ({ ...planned, done: false }));
   const clockTimes = sessions
-    .filter(({ source, startedAt }) => source === 'manual' && getLocalDay(startedAt) === day)
-    .map(({ startedAt }) => getClockTime(startedAt))
-    .sort();
+    .filter(
+      ({ source, startedAt }) => source === 'manual' && belongsToPlanDay(plan, startedAt, day)
+    )
+    .map(({ startedAt }) => startedAt)
+    .sort()
+    .slice(0, plan.length)
+    .map(getClockTime);
 
+  const doneIndexes = new Set<number>();
   let nextIndex = 0;
   for (const clockTime of clockTimes) {
-    const index = Math.max(findNearestIndex(plan, clockTime), nextIndex);
-    const planned = exchanges[index];
-    // An exchange just after midnight is the previous day's last one, done late.
-    if (!planned || getMinutesApart(planned.time, clockTime) > MINUTES_PER_DAY / 2) continue;
-    planned.done = true;
+    const maxIndex = plan.length - (clockTimes.length - doneIndexes.size);
+    const index = Math.min(Math.max(findNearestIndex(plan, clockTime), nextIndex), maxIndex);
+    doneIndexes.add(index);
     nextIndex = index + 1;
   }
 
-  const doneCount = exchanges.filter(({ done }) => done).length;
-  return { exchanges, doneCount, next: plan[nextIndex] };
+  return {
+    exchanges: plan.map((planned, index) => ({ ...planned, done: doneIndexes.has(index) })),
+    doneCount: doneIndexes.size,
+    next: plan[nextIndex],
+  };
 }
 
 export interface BagSuggestion {

@@ -1,5 +1,5 @@
 import { getRecordTime, type PatientRecords, type VitalRecord } from '../schemas/records';
-import { getLocalDay, getWallClockMs } from '../time';
+import { getClockTime, getLocalDay, getWallClockMs } from '../time';
 import { sumUfByDay } from './ultrafiltration';
 
 export interface PatientSummary {
@@ -14,6 +14,12 @@ export interface PatientSummary {
   lastRecordAt: string | undefined;
 }
 
+/** Compares instants, or the dates as written when either is a lab's, which has no clock time. */
+function compareNewestFirst(first: string, second: string): number {
+  const getTimeMs = getClockTime(first) && getClockTime(second) ? Date.parse : getWallClockMs;
+  return getTimeMs(second) - getTimeMs(first);
+}
+
 /** Computes the latest figures. Each list in `records` must be sorted newest first. */
 export function summarizeRecords(records: PatientRecords, today: string): PatientSummary {
   const { vitals, exchanges, labs } = records;
@@ -21,7 +27,7 @@ export function summarizeRecords(records: PatientRecords, today: string): Patien
   const previous = [...totals].find(([day]) => day < today);
   const latestTimes = [vitals[0], exchanges[0], labs[0]]
     .flatMap((record) => (record ? [getRecordTime(record)] : []))
-    .sort((first, second) => getWallClockMs(second) - getWallClockMs(first));
+    .sort(compareNewestFirst);
 
   return {
     todayUfMl: totals.get(today) ?? null,
