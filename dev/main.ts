@@ -1,0 +1,42 @@
+import { exitWithError } from '@cleartide/server';
+import { startAppBundler, startConsoleBundler } from './backend/bundlers';
+import { getDatabaseUrl } from './backend/database';
+import { LOOPBACK_HOST, readAvailablePort } from './backend/ports';
+import { startBackend } from './backend/startBackend';
+import { formatInboxMessage, formatStartSummary } from './backend/terminalOutput';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+function waitForStopSignal(): Promise<undefined> {
+  return new Promise((resolve) => {
+    for (const signal of STOP_SIGNALS) process.on(signal, () => resolve(undefined));
+  });
+}
+
+try {
+  const serverPort = await readAvailablePort('server');
+  const inboxPort = await readAvailablePort('inbox');
+  const appPort = await readAvailablePort('app');
+  const appUrl = `http://localhost:${appPort}`;
+  const backend = await startBackend({
+    databaseUrl: getDatabaseUrl(),
+    serverPort,
+    inboxPort,
+    corsOrigins: [appUrl, `http://${LOOPBACK_HOST}:${appPort}`],
+    onMessage: (message) => console.log(formatInboxMessage(message)),
+    onSeedStart: () => console.log('Adding the sample clinic. This happens once.'),
+  });
+
+  const bundlers = [startConsoleBundler(), startAppBundler(appPort, backend.serverUrl)];
+  console.log(formatStartSummary(backend, appUrl));
+
+  const failedBundler = await Promise.race([
+    waitForStopSignal(),
+    ...bundlers.map((bundler) => bundler.exited.then(() => bundler)),
+  ]);
+  await Promise.all([backend.close(), ...bundlers.map((bundler) => bundler.stop())]);
+  if (failedBundler)
+    throw new Error(`The ${failedBundler.name} bundler exited; see its output above.`);
+} catch (error) {
+  exitWithError('Cleartide stopped', error);
+}
