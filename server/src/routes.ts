@@ -6,6 +6,7 @@ import { authRoutes } from './auth/authRoutes';
 import { careRoutes } from './care/careRoutes';
 import { clinicRoutes } from './clinics/clinicRoutes';
 import { consultRoutes, sendMessageRoute } from './consult/consultRoutes';
+import { exportRoute } from './export/exportRoute';
 import { familyRoutes } from './family/familyRoutes';
 import { fileRoutes } from './files/fileRoutes';
 import { healthRoute } from './http/healthRoute';
@@ -14,6 +15,7 @@ import { machineRoutes } from './machines/machineRoutes';
 import { patientRoutes } from './patients/patientRoutes';
 import type { SocketEvents } from './realtime/connections';
 import { recordRoutes } from './records/recordRoutes';
+import { reportRoutes } from './reports/reportRoutes';
 import { worklistRoutes } from './worklist/worklistRoutes';
 
 /** Every API route. The Express app, the OpenAPI file and the access test are built from this list. */
@@ -23,12 +25,14 @@ export const routes: Route[] = [
   ...recordRoutes,
   ...alertRoutes,
   ...accountRoutes,
+  exportRoute,
   ...patientRoutes,
   ...fileRoutes,
   ...familyRoutes,
   ...consultRoutes,
   ...careRoutes,
   ...articleRoutes,
+  ...reportRoutes,
   ...machineRoutes,
   ...worklistRoutes,
   ...clinicRoutes,
