@@ -7,6 +7,7 @@ import {
   readSettings,
   startServer,
 } from '@cleartide/server';
+import { seedSampleLabels } from '../sample/labels';
 import { seedSampleOnce } from '../sample/seedSample';
 import { loadAuthSecret } from './authSecret';
 import { createDatabaseIfMissing } from './database';
@@ -56,6 +57,7 @@ export async function startBackend(options: BackendOptions) {
     });
     const dependencies = { settings, pool, logger: createLogger(settings.logLevel) };
     await migrateDatabase(pool);
+    await seedSampleLabels(pool);
     const sampleClinic = await seedSampleOnce(dependencies, options.onSeedStart);
     const server = await startServer({
       ...dependencies,

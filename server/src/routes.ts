@@ -11,6 +11,7 @@ import { familyRoutes } from './family/familyRoutes';
 import { fileRoutes } from './files/fileRoutes';
 import { healthRoute } from './http/healthRoute';
 import type { Route } from './http/route';
+import { labelRoute } from './labels/labelRoute';
 import { machineRoutes } from './machines/machineRoutes';
 import { patientRoutes } from './patients/patientRoutes';
 import type { SocketEvents } from './realtime/connections';
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   ...familyRoutes,
   ...consultRoutes,
   ...careRoutes,
+  labelRoute,
   ...articleRoutes,
   ...reportRoutes,
   ...machineRoutes,
