@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createTokens } from './auth/tokens';
 import type { ServerContext, ServerDependencies } from './context';
 import { migrateDatabase } from './db/migrate';
+import { createPool } from './db/pool';
 import { createExpressApp } from './http/expressApp';
 import { createRateLimits } from './http/rateLimits';
 import { startWorker } from './jobs/worker';
@@ -28,14 +29,16 @@ export interface RunningServer {
 /** Migrates the database, then serves HTTP and Socket.IO and runs background jobs. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { settings, pool, logger } = dependencies;
-  await migrateDatabase(pool);
+  // A migration can outlast the query timeout of `pool`.
+  const migrationPool = createPool(settings.databaseUrl);
+  await migrateDatabase(migrationPool).finally(() => migrationPool.end());
 
-  const { io, closeAdapter } = createSocketServer(dependencies);
+  const { io, closeAdapter, isAdapterBusy } = await createSocketServer(dependencies);
   const context: ServerContext = {
     ...dependencies,
     tokens: createTokens(settings.authSecret),
     rateLimits: createRateLimits(pool),
-    publisher: createPublisher(io),
+    publisher: createPublisher(io, isAdapterBusy),
   };
   acceptConnections(io, context, socketEvents);
 
@@ -44,8 +47,10 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     createExpressApp(context, routes)
   );
   io.attach(httpServer);
-  const worker = await startWorker(pool, logger, createNoticeTasks(context));
-  await once(httpServer.listen(settings.port, settings.host), 'listening');
+  await once(httpServer.listen(settings.port, settings.host), 'listening').catch((cause: Error) => {
+    throw new Error(`cannot listen on HOST and PORT: ${cause.message}`, { cause });
+  });
+  const worker = startWorker(pool, logger, createNoticeTasks(context));
 
   async function close() {
     // Node closes only the connections that are idle at this moment, so keep checking.
@@ -57,7 +62,9 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     await io.close();
     clearInterval(idleTimer);
     clearTimeout(drainTimer);
-    await Promise.all([worker.stop(), closeAdapter()]);
+    await worker.stop();
+    context.publisher.flushRelayQueue();
+    await closeAdapter();
   }
 
   const { address, family, port } = httpServer.address() as AddressInfo;

@@ -3,10 +3,16 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 8;
 
-function createUrlSchema(protocol: RegExp, example: string) {
+function createUrlSchema(isValid: (url: string) => boolean, example: string) {
   const error = `must be a URL such as ${example}`;
-  return z.string({ error: `is not set; it ${error}` }).regex(protocol, { error });
+  return z.string({ error: `is not set; it ${error}` }).refine(isValid, { error });
 }
+
+/** pg also accepts `postgres://user@/name`, which is not a valid WHATWG URL. */
+const isPostgresUrl = (url: string) => /^postgres(ql)?:\/\//.test(url);
+const isSmtpUrl = (url: string) => /^smtps?:\/\/./.test(url) && URL.canParse(url);
+const isHttpUrl = (url: string) => /^https?:\/\//.test(url) && URL.canParse(url);
+const isOrigin = (origin: string) => URL.parse(origin)?.origin === origin;
 
 function createIntegerSchema(min: number, max: number, defaultValue: number) {
   const error = `must be an integer from ${min} to ${max}`;
@@ -19,7 +25,7 @@ function createIntegerSchema(min: number, max: number, defaultValue: number) {
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/cleartide'),
+  DATABASE_URL: createUrlSchema(isPostgresUrl, 'postgres://user:password@host/cleartide'),
   AUTH_SECRET: z
     .string({ error: 'is not set; generate one with: openssl rand -base64 48' })
     .min(MIN_SECRET_LENGTH, {
@@ -29,7 +35,7 @@ const environmentSchema = z.object({
     .refine((secret) => new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTERS, {
       error: `must have at least ${MIN_SECRET_DISTINCT_CHARACTERS} distinct characters`,
     }),
-  SMTP_URL: createUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@mail.example.org'),
+  SMTP_URL: createUrlSchema(isSmtpUrl, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z
     .string({ error: 'is not set; it must be the sender address of e-mail' })
     .includes('@', { error: 'must contain an e-mail address' }),
@@ -37,9 +43,15 @@ const environmentSchema = z.object({
   PORT: createIntegerSchema(0, 65_535, 4000),
   TRUST_PROXY: createIntegerSchema(0, 10, 0),
   DATABASE_POOL_SIZE: createIntegerSchema(4, 500, 16),
-  SMS_WEBHOOK_URL: createUrlSchema(/^https?:\/\/./, 'https://sms.example.org/send').optional(),
-  PUBLIC_URL: createUrlSchema(/^https?:\/\/./, 'https://cleartide.example.org').optional(),
-  CORS_ORIGINS: z.string().optional(),
+  SMS_WEBHOOK_URL: createUrlSchema(isHttpUrl, 'https://sms.example.org/send').optional(),
+  PUBLIC_URL: createUrlSchema(isHttpUrl, 'https://cleartide.example.org').optional(),
+  CORS_ORIGINS: z
+    .string()
+    .transform((list) => list.split(',').map((origin) => origin.trim()))
+    .refine((origins) => origins.every(isOrigin), {
+      error: 'must be a comma-separated list of origins such as https://app.example.org',
+    })
+    .default([]),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], { error: 'must be info, warn, error or silent' })
     .default('info'),
@@ -74,7 +86,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     trustedProxyCount: variables.TRUST_PROXY,
     smsWebhookUrl: variables.SMS_WEBHOOK_URL,
     publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),
-    corsOrigins: variables.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
+    corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -8,11 +8,18 @@ const MIGRATION_LOCK_KEY = 7_401_220_001;
 
 const discardLog = () => undefined;
 
+async function openConnection(pool: Pool) {
+  try {
+    return await pool.connect();
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(`cannot connect to DATABASE_URL: ${message || code}`, { cause });
+  }
+}
+
 /** Applies pending migrations of the application's schema and of the job queue's. */
 export async function migrateDatabase(pool: Pool): Promise<void> {
-  const connection = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
-    throw new Error(`cannot connect to DATABASE_URL: ${cause.message || cause.code}`, { cause });
-  });
+  const connection = await openConnection(pool);
   try {
     await connection.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
     await runner({

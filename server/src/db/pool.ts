@@ -4,6 +4,11 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Frees a patient's row lock when the process that holds it hangs or loses its network. */
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 60_000;
+/** Detects an idle connection whose server has vanished. The OS default is two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** Detects a busy connection whose server has vanished. Migrations and imports have no timeout. */
+export const QUERY_TIMEOUT_MS = 30_000;
 
 /** Returns dates and timestamps in their wire format, and counts and sums as numbers. */
 function createTypeParsers() {
@@ -16,7 +21,11 @@ function createTypeParsers() {
   return types;
 }
 
-export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxConnections = 10,
+  queryTimeoutMs?: number
+): pg.Pool {
   // Like psql, use the OS user when the URL names none. pg only reads the USER variable.
   pg.defaults.user ??= URL.parse(databaseUrl)?.username ? undefined : userInfo().username;
 
@@ -26,6 +35,8 @@ export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
     // Statements issued together on one connection share a round trip.
     pipeline: true,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    query_timeout: queryTimeoutMs,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
     application_name: 'cleartide',

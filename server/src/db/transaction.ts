@@ -1,4 +1,15 @@
-import type { Pool, PoolClient } from 'pg';
+import pg, { type Pool, type PoolClient } from 'pg';
+
+/** Returns whether `connection` can be used again. */
+async function rollBackTransaction(connection: PoolClient, cause: unknown): Promise<boolean> {
+  // When one of several pipelined statements fails, the code that awaits the others still runs.
+  // After a ROLLBACK its next statement would commit alone, so the connection is closed instead.
+  if (cause instanceof pg.DatabaseError) return false;
+  return connection.query('ROLLBACK').then(
+    () => true,
+    () => false
+  );
+}
 
 /** Runs `work` in a transaction, which commits when `work` resolves and rolls back when it throws. */
 export async function runTransaction<Result>(
@@ -6,16 +17,18 @@ export async function runTransaction<Result>(
   work: (connection: PoolClient) => Promise<Result>
 ): Promise<Result> {
   const connection = await pool.connect();
-  let isBroken = false;
+  let isReusable = true;
   try {
     // BEGIN shares a round trip with the first statements of `work`.
     const [, result] = await Promise.all([connection.query('BEGIN'), work(connection)]);
-    await connection.query('COMMIT');
+    // PostgreSQL answers the COMMIT of a failed transaction with ROLLBACK, not with an error.
+    const { command } = await connection.query('COMMIT');
+    if (command !== 'COMMIT') throw new Error(`Transaction did not commit: command=${command}`);
     return result;
   } catch (error) {
-    await connection.query('ROLLBACK').catch(() => (isBroken = true));
+    isReusable = await rollBackTransaction(connection, error);
     throw error;
   } finally {
-    connection.release(isBroken);
+    connection.release(!isReusable);
   }
 }

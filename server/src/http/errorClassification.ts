@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/connectionErrors';
 import { ApiError } from './errors';
 
 /** Converts anything thrown while handling a request, and logs it unless the caller is at fault. */
@@ -12,5 +13,5 @@ export function classifyError(error: unknown, logger: Logger, requestId: string)
   if (status !== undefined && status < 500) return new ApiError('malformed_request');
 
   logger.error({ requestId, error }, 'request failed');
-  return new ApiError('internal');
+  return new ApiError(isDatabaseUnavailable(error) ? 'unavailable' : 'internal');
 }

@@ -63,9 +63,10 @@ function createRouteHandler(context: ServerContext, route: Route): RequestHandle
 }
 
 function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error: unknown, request, response, _next) => {
     const apiError = classifyError(error, logger, String(response.getHeader(REQUEST_ID_HEADER)));
+    // Express's default handler would also print the error's message.
+    if (response.headersSent) return void response.destroy();
     const { retryAfterSeconds } = apiError.details;
     if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
     setApiHeaders(response);

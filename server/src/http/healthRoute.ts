@@ -1,5 +1,4 @@
 import { okSchema } from '@cleartide/core';
-import { ApiError } from './errors';
 import { defineRoute } from './route';
 import { OK } from './routeParts';
 
@@ -10,7 +9,7 @@ export const healthRoute = defineRoute({
   action: 'public',
   reply: okSchema,
   async handle({ context }) {
-    await context.pool.query('SELECT 1').catch(() => Promise.reject(new ApiError('unavailable')));
+    await context.pool.query('SELECT 1');
     return OK;
   },
 });

@@ -3,7 +3,7 @@ import { executeStatement, type Database } from '../db/query';
 /**
  * Overrides two defaults of the job library that are too slow for an urgent notice: it leaves the
  * job of a killed process locked for four hours, and its retry delay grows to six hours.
- * A running job is never unlocked here, because every delivery times out within a minute.
+ * A lock older than 90 seconds is abandoned, because a stalled delivery times out sooner.
  */
 export async function recoverJobs(database: Database): Promise<void> {
   await executeStatement(

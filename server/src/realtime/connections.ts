@@ -3,26 +3,40 @@ import type { ClientEvents, MessageAcknowledgement } from '@cleartide/core';
 import { authorizeRequest } from '../access/authorize';
 import type { ServerContext } from '../context';
 import { classifyError } from '../http/errorClassification';
+import { ApiError } from '../http/errors';
 import { executeRoute, type RawRequest } from '../http/executeRoute';
 import { getRequestFormatter } from '../http/requestLanguage';
 import type { Route } from '../http/route';
 import type { SocketServer } from './socketServer';
 
+const MAX_PENDING_EVENTS_PER_SOCKET = 500;
+
 export type SocketEvents = Record<keyof ClientEvents, Route>;
 
-async function handleEvent(event: string, route: Route, request: RawRequest) {
-  const { logger } = request.context;
-  const requestId = randomUUID();
-  let status = route.status ?? 200;
-  try {
-    return await executeRoute(route, request);
-  } catch (error) {
-    const apiError = classifyError(error, logger, requestId);
-    status = apiError.status;
-    return { status, ...apiError.toReply(request.formatter) };
-  } finally {
-    logger.info({ requestId, event, status }, 'socket event');
-  }
+/** Creates the handler of one socket's events. It runs them one at a time, in the order sent. */
+function createEventHandler() {
+  let previousResult: Promise<unknown> = Promise.resolve();
+  let pendingCount = 0;
+
+  return async function handleEvent(event: string, route: Route, request: RawRequest) {
+    const { logger } = request.context;
+    const requestId = randomUUID();
+    let status = route.status ?? 200;
+    pendingCount += 1;
+    try {
+      if (pendingCount > MAX_PENDING_EVENTS_PER_SOCKET) throw new ApiError('too_many_requests');
+      const result = previousResult.then(() => executeRoute(route, request));
+      previousResult = result.catch(() => undefined);
+      return await result;
+    } catch (error) {
+      const apiError = classifyError(error, logger, requestId);
+      status = apiError.status;
+      return { status, ...apiError.toReply(request.formatter) };
+    } finally {
+      pendingCount -= 1;
+      logger.info({ requestId, event, status }, 'socket event');
+    }
+  };
 }
 
 /** Authenticates sockets and runs their events through the same path as HTTP requests. */
@@ -34,12 +48,16 @@ export function acceptConnections(io: SocketServer, context: ServerContext, even
       socket.data.sessionId = sessionId;
       next();
     } catch (error) {
-      next(new Error(classifyError(error, context.logger, randomUUID()).code));
+      const { code, status } = classifyError(error, context.logger, randomUUID());
+      // A client retries a closed transport by itself, but never a refused handshake.
+      if (status >= 500) socket.conn.close();
+      else next(new Error(code));
     }
   });
 
   io.on('connection', (socket) => {
     const { sessionId } = socket.data;
+    const handleEvent = createEventHandler();
     void socket.join(sessionId);
 
     for (const event of Object.keys(events) as (keyof ClientEvents)[]) {

@@ -10,9 +10,11 @@ const RELAY_INTERVAL_MS = 10;
 export interface Publisher {
   publish(sessionIds: string[], events: ServerEvent[]): void;
   disconnect(sessionIds: string[]): void;
+  /** Sends the events collected for the other processes now. */
+  flushRelayQueue(): void;
 }
 
-export function createPublisher(io: SocketServer): Publisher {
+export function createPublisher(io: SocketServer, isAdapterBusy: () => boolean): Publisher {
   let relayQueue: Delivery[] = [];
 
   function deliverLocally({ sessionIds, events }: Delivery): void {
@@ -20,8 +22,13 @@ export function createPublisher(io: SocketServer): Publisher {
   }
 
   function flushRelayQueue(): void {
-    io.serverSideEmit('deliver', relayQueue);
+    if (relayQueue.length > 0) io.serverSideEmit('deliver', relayQueue);
     relayQueue = [];
+  }
+
+  /** While the adapter is behind, the batch grows instead of the adapter's queue. */
+  function scheduleFlush(): void {
+    setTimeout(() => (isAdapterBusy() ? scheduleFlush() : flushRelayQueue()), RELAY_INTERVAL_MS);
   }
 
   io.on('deliver', (deliveries) => deliveries.forEach(deliverLocally));
@@ -31,11 +38,12 @@ export function createPublisher(io: SocketServer): Publisher {
     publish(sessionIds, events) {
       if (sessionIds.length === 0 || events.length === 0) return;
       deliverLocally({ sessionIds, events });
-      if (relayQueue.length === 0) setTimeout(flushRelayQueue, RELAY_INTERVAL_MS);
+      if (relayQueue.length === 0) scheduleFlush();
       relayQueue.push({ sessionIds, events });
     },
     disconnect(sessionIds) {
       if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
     },
+    flushRelayQueue,
   };
 }

@@ -1,11 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ClientEvents, ServerEventPayloads, ServerEvents } from '@cleartide/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { PoolClient } from 'pg';
 import { Server } from 'socket.io';
 import type { ServerDependencies } from '../context';
-import { createPool } from '../db/pool';
+import { isDatabaseUnavailable } from '../db/connectionErrors';
+import { createAdapterPool } from './adapterPool';
+import { createEventRecovery } from './eventRecovery';
 
-const ADAPTER_POOL_SIZE = 3;
 const MAX_EVENT_BYTES = 64 * 1024;
 
 export type ServerEvent = {
@@ -24,31 +25,39 @@ export type SocketServer = Server<
   { sessionId: string }
 >;
 
-/**
- * The adapter holds one connection for LISTEN. When that connection is lost it takes another and
- * never releases the first, so this pool releases it; otherwise the pool would run dry.
- */
-function createAdapterPool(databaseUrl: string) {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
-  const checkedOut = new Set<PoolClient>();
-  pool.on('acquire', (connection) => checkedOut.add(connection));
-  pool.on('release', (_error, connection) => checkedOut.delete(connection));
-  pool.on('connect', (connection) =>
-    connection.once('end', () => checkedOut.has(connection) && connection.release(true))
-  );
-  return pool;
-}
-
 /** Creates the Socket.IO server, which reaches the other server processes through PostgreSQL. */
-export function createSocketServer({ settings, logger }: ServerDependencies) {
+export async function createSocketServer({ settings, logger, pool }: ServerDependencies) {
   const adapterPool = createAdapterPool(settings.databaseUrl);
+  // The adapter takes this connection once it is idle, and so listens without delay.
+  await adapterPool.pool.query('SELECT 1');
+
+  const { runRecovery, scheduleRecovery, stopRecovery } = createEventRecovery({
+    confirmListening: adapterPool.confirmListening,
+    announceChange: (resource) => io.emit('resource:changed', { resource, patientId: null }),
+  });
+  for (const observedPool of [pool, adapterPool.pool]) {
+    observedPool.on('release', (error) => isDatabaseUnavailable(error) && scheduleRecovery());
+    observedPool.on('connect', (connection) => connection.on('error', scheduleRecovery));
+  }
+
   const io: SocketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
     cors: { origin: settings.corsOrigins },
-    adapter: createAdapter(adapterPool, {
-      errorHandler: (error) => logger.warn({ error }, 'socket adapter failed'),
+    adapter: createAdapter(adapterPool.pool, {
+      errorHandler(error) {
+        logger.warn({ error }, 'socket adapter failed');
+        scheduleRecovery();
+      },
     }),
   });
-  return { io, closeAdapter: () => adapterPool.end() };
+  await setImmediate();
+  // This process may be replacing one that died with events unpublished.
+  await runRecovery();
+
+  async function closeAdapter() {
+    stopRecovery();
+    await adapterPool.close();
+  }
+  return { io, closeAdapter, isAdapterBusy: () => adapterPool.pool.waitingCount > 0 };
 }
