@@ -88,6 +88,8 @@ CREATE TABLE alerts (
   state text NOT NULL CHECK (state IN ('open', 'acknowledged', 'resolved')),
   resolution text,
   retracted boolean NOT NULL DEFAULT false,
+  -- The delayed notice of a non-urgent alert was queued since the alert was last raised.
+  notified boolean NOT NULL DEFAULT false,
   acknowledged_at timestamptz(3),
   reviewed_at timestamptz(3),
   reviewed_by uuid REFERENCES users,

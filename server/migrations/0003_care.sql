@@ -29,7 +29,7 @@ CREATE TABLE messages (
   sent_at timestamptz(3) NOT NULL,
   -- When the care team read a patient's or relative's message, or the patient a clinician's.
   read_at timestamptz(3),
-  -- An unread-message notice was sent for this message.
+  -- The message was still unread at its check, so a notice covers it.
   notified boolean NOT NULL DEFAULT false,
   -- The care team has neither replied nor marked the thread as needing no reply.
   awaiting_reply boolean NOT NULL

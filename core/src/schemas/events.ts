@@ -4,7 +4,8 @@ import type { ErrorReply } from './errors';
 import type { PatientRecord, RecordKind } from './records';
 
 /** A resource that clients read again when the server says that it changed. */
-export type Resource = 'alerts' | 'profile' | 'careRecords' | 'family' | 'messages' | 'articles';
+export type Resource =
+  'records' | 'alerts' | 'profile' | 'careRecords' | 'family' | 'messages' | 'articles';
 
 export interface ServerEventPayloads {
   'alert:new': Alert;

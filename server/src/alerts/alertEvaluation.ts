@@ -25,7 +25,11 @@ async function applyChange({ database, patient, emit }: PatientTransaction, chan
     await queueAlertNotices(database, alert);
     emit('alert:new', alert);
   } else {
-    await upsertAlert(database, patient.id, change.finding, resolution);
+    const alert = await upsertAlert(database, patient.id, change.finding, resolution);
+    // A notice that was withheld for a part-day total is due once the night's session is added.
+    if (alert.metric === 'dailyUf' && alert.state === 'open') {
+      await queueAlertNotices(database, alert);
+    }
   }
 }
 

@@ -40,10 +40,10 @@ export function selectAlertPage(
   query: PageQuery & { active?: boolean },
   isStaff: boolean
 ) {
-  const handledColumn = isStaff ? 'reviewed_at' : 'acknowledged_at';
-  const filter = query.active
-    ? `AND (state <> 'resolved' OR (urgent AND ${handledColumn} IS NULL))`
-    : '';
+  const awaitsCaller = isStaff
+    ? 'reviewed_at IS NULL'
+    : 'acknowledged_at IS NULL AND NOT retracted';
+  const filter = query.active ? `AND (state <> 'resolved' OR (urgent AND ${awaitsCaller}))` : '';
   return loadPage<Alert>(
     query,
     (alert) => alert.createdAt,

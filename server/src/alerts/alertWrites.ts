@@ -5,7 +5,7 @@ import {
   type Reading,
   type Resolution,
 } from '@cleartide/core';
-import { executeStatement, type Database } from '../db/query';
+import { executeStatement, queryIds, type Database } from '../db/query';
 import { requireFound } from '../http/errors';
 import { ALERT_COLUMNS, queryAlerts } from './alertQueries';
 
@@ -39,7 +39,8 @@ export function raiseAlert(
   return writeAlert(
     database,
     `${UPSERT_SQL}, state = excluded.state, resolution = excluded.resolution, retracted = false,
-       acknowledged_at = NULL, reviewed_at = NULL, reviewed_by = NULL, created_at = excluded.created_at`,
+       notified = false, acknowledged_at = NULL, reviewed_at = NULL, reviewed_by = NULL,
+       created_at = excluded.created_at`,
     getUpsertValues(patientId, finding, resolution)
   );
 }
@@ -57,6 +58,16 @@ export function upsertAlert(
 export async function resolveAlert(database: Database, alertId: string, resolution: Resolution) {
   const sql = `UPDATE alerts SET state = 'resolved', resolution = $2 WHERE id = $1`;
   await executeStatement(database, sql, [alertId, resolution]);
+}
+
+/** Claims the notice of each alert that is open and has had none, and returns their ids. */
+export function claimAlertNotices(database: Database, alertIds: string[]) {
+  return queryIds(
+    database,
+    `UPDATE alerts SET notified = true WHERE id = ANY($1) AND state = 'open' AND NOT notified
+     RETURNING id`,
+    [alertIds]
+  );
 }
 
 /** Marks the alert of a reading that was deleted or corrected. Returns whether it had one. */

@@ -13,7 +13,8 @@ export async function sanitizeArticle(input: ArticleInput): Promise<ArticleInput
     // Thousands of nested elements overflow the sanitizer's stack.
     throw createFieldError('bodyHtml', { reason: 'invalid' });
   }
-  if (!bodyHtml) throw createFieldError('bodyHtml', { reason: 'required' });
+  const hasText = bodyHtml.replace(/<[^>]*>/g, '').trim() !== '';
+  if (!hasText) throw createFieldError('bodyHtml', { reason: 'required' });
   return { ...input, bodyHtml };
 }
 

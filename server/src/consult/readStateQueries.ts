@@ -1,3 +1,4 @@
+import { PATIENT_AUDIENCE_SQL } from '../access/accessQueries';
 import { executeStatement, queryIds, queryRow, type Database } from '../db/query';
 
 /** Marks one side's messages as read by the other side, and returns their ids. */
@@ -42,19 +43,28 @@ export function countUnreadMessages(database: Database, patientId: string, userI
   );
 }
 
-/**
- * Claims the unread-message notice for a message. It fails when the message has been read, or when
- * another unread message from the same side already had the notice.
- */
+/** Claims the notice of a message. Returns `false` when it has been read or already claimed. */
 export async function claimUnreadNotice(database: Database, messageId: string): Promise<boolean> {
-  const rowCount = await executeStatement(
+  const sql =
+    'UPDATE messages SET notified = true WHERE id = $1 AND read_at IS NULL AND NOT notified';
+  return (await executeStatement(database, sql, [messageId])) === 1;
+}
+
+/**
+ * Returns the users on the other side from an unread message's sender who have not seen it, and
+ * who have seen every other unread message that a notice covers. It is decided per user, because a
+ * relative can follow a thread that the patient never opens.
+ */
+export function selectUsersToNotify(database: Database, patientId: string, messageId: string) {
+  return queryIds(
     database,
-    `UPDATE messages SET notified = true
-      WHERE id = $1 AND read_at IS NULL AND NOT EXISTS (
-              SELECT FROM messages AS other
-               WHERE other.patient_id = messages.patient_id AND other.read_at IS NULL AND other.notified
-                 AND (other.sender_role = 'clinician') = (messages.sender_role = 'clinician'))`,
-    [messageId]
+    `SELECT users.id FROM users
+       LEFT JOIN thread_positions ON user_id = users.id AND thread_positions.patient_id = $1
+      WHERE users.id = ANY(${PATIENT_AUDIENCE_SQL}) AND ARRAY[$2::uuid] = ARRAY(
+              SELECT id FROM messages
+               WHERE messages.patient_id = $1 AND read_at IS NULL AND notified
+                 AND sent_at > coalesce(read_until, '-infinity')
+                 AND (sender_role = 'clinician') <> (users.role = 'clinician'))`,
+    [patientId, messageId]
   );
-  return rowCount === 1;
 }

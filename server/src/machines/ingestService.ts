@@ -1,12 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { computeUf, type DialysisSession, type MachineSessionInput } from '@cleartide/core';
 import type { ServerContext } from '../context';
-import { ApiError, requireFound } from '../http/errors';
+import type { Database } from '../db/query';
+import { ApiError } from '../http/errors';
 import { runPatientTransaction } from '../patients/patientTransaction';
 import { formatInZone } from '../patients/timeZones';
 import { selectRecord } from '../records/recordQueries';
 import { storeRecord } from '../records/recordService';
 import { insertUpload, lockMachineLinkAt, selectUpload } from './machineQueries';
+
+async function findStoredSession(
+  database: Database,
+  clinicId: string,
+  machineSerial: string,
+  startedAt: string
+) {
+  const upload = await selectUpload(database, clinicId, machineSerial, startedAt);
+  return upload && selectRecord(database, 'exchanges', upload.patientId, upload.exchangeId);
+}
 
 /** Stores a machine's session for whoever held the serial when the session started. */
 export async function ingestSession(
@@ -16,7 +27,12 @@ export async function ingestSession(
 ): Promise<{ session: DialysisSession; isNew: boolean }> {
   const startedAt = new Date(input.startedAt).toISOString();
   const link = await lockMachineLinkAt(context.pool, clinicId, machineSerial, startedAt);
-  if (!link) throw new ApiError('machine_not_linked', { field: 'machineSerial' });
+  if (!link) {
+    // The link that a stored session arrived through can have been shortened since.
+    const stored = await findStoredSession(context.pool, clinicId, machineSerial, startedAt);
+    if (stored) return { session: stored, isNew: false };
+    throw new ApiError('machine_not_linked', { field: 'machineSerial' });
+  }
 
   return runPatientTransaction(context, link.patientId, async (transaction) => {
     const { database, patient } = transaction;
@@ -24,11 +40,8 @@ export async function ingestSession(
     const lockedLink = await lockMachineLinkAt(database, clinicId, machineSerial, startedAt);
     if (lockedLink?.id !== link.id) throw new ApiError('unavailable');
 
-    const upload = await selectUpload(database, clinicId, machineSerial, startedAt);
-    if (upload) {
-      const stored = await selectRecord(database, 'exchanges', upload.patientId, upload.exchangeId);
-      return { session: requireFound(stored), isNew: false };
-    }
+    const stored = await findStoredSession(database, clinicId, machineSerial, startedAt);
+    if (stored) return { session: stored, isNew: false };
 
     const session = await storeRecord<DialysisSession>(transaction, 'exchanges', {
       ...input,

@@ -1,8 +1,9 @@
 import { DAY_MS, type DeviceLink, type MachineLinkInput } from '@cleartide/core';
 import { lockClinic } from '../clinics/clinicQueries';
+import type { ServerContext } from '../context';
 import type { Database } from '../db/query';
 import { createFieldError } from '../http/errors';
-import type { PatientTransaction } from '../patients/patientTransaction';
+import { runPatientTransaction, type PatientTransaction } from '../patients/patientTransaction';
 import { formatInZone } from '../patients/timeZones';
 import {
   endPatientMachineLink,
@@ -25,10 +26,10 @@ async function getEarliestHandoverMs(database: Database, previous: MachineHoldin
  * holder gave it up. A serial that another patient still holds needs an explicit `since`, so that
  * a mistyped serial cannot divert that patient's sessions.
  */
-export async function linkMachine(
+async function storeMachineLink(
   { database, patient, announceChange }: PatientTransaction,
   { machineSerial, since }: MachineLinkInput
-): Promise<DeviceLink> {
+): Promise<{ link: DeviceLink; formerHolderId: string | undefined }> {
   await lockClinic(database, patient.clinicId);
   const history = await lockMachineHistory(database, patient.clinicId, machineSerial);
   const ownLink = history.find((link) => link.patientId === patient.id && !link.until);
@@ -47,11 +48,29 @@ export async function linkMachine(
   if (isHandover) await endPatientMachineLink(database, previous.patientId, new Date(sinceMs));
   if (!ownLink) await endPatientMachineLink(database, patient.id);
   announceChange('profile');
-  return upsertMachineLink(
+  const link = await upsertMachineLink(
     database,
     patient.clinicId,
     patient.id,
     machineSerial,
     new Date(sinceMs)
   );
+  return { link, formerHolderId: isHandover ? previous.patientId : undefined };
+}
+
+/** Links a machine and, after a handover, tells the former holder's clients too. */
+export async function linkMachine(
+  context: ServerContext,
+  patientId: string,
+  input: MachineLinkInput
+): Promise<DeviceLink> {
+  const { link, formerHolderId } = await runPatientTransaction(context, patientId, (transaction) =>
+    storeMachineLink(transaction, input)
+  );
+  if (formerHolderId) {
+    await runPatientTransaction(context, formerHolderId, async ({ announceChange }) =>
+      announceChange('profile')
+    );
+  }
+  return link;
 }

@@ -26,8 +26,7 @@ export const machineRoutes = [
     summary: 'Link a machine',
     body: machineLinkInputSchema,
     reply: deviceLinkSchema,
-    handle: ({ context, patientId, body }) =>
-      runPatientTransaction(context, patientId, (transaction) => linkMachine(transaction, body)),
+    handle: ({ context, patientId, body }) => linkMachine(context, patientId, body),
   }),
   defineRoute({
     ...machineRoute,

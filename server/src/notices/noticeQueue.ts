@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Alert, type ConsultMessage, type Role } from '@cleartide/core';
+import { MINUTE_MS, type Alert, type ConsultMessage } from '@cleartide/core';
 import type { Database } from '../db/query';
 import { addJob, type JobOptions } from '../jobs/jobQueue';
 import { NOTICE_RULES, type NoticeKind } from './noticeKinds';
@@ -13,7 +13,7 @@ export interface NoticeTaskPayloads {
   deliverNotice: { kind: NoticeKind; patientId: string; recipientId: string };
   checkOpenAlerts: string[];
   checkUnreviewedAlert: { alertId: string };
-  checkUnreadMessage: { patientId: string; messageId: string; senderRole: Role };
+  checkUnreadMessage: { patientId: string; messageId: string };
 }
 
 function addNoticeJob<Task extends keyof NoticeTaskPayloads>(
@@ -28,16 +28,18 @@ function addNoticeJob<Task extends keyof NoticeTaskPayloads>(
 /**
  * Queues one delivery per recipient, so that a retry for one never repeats another's.
  * `causeId` identifies the alert, message or link, and keeps a waiting delivery from being doubled.
+ * With `userIds`, only those users are considered.
  */
 export async function queueNotice(
   database: Database,
   kind: NoticeKind,
   patientId: string,
   causeId: string,
-  roles?: Role[]
+  userIds?: string[]
 ) {
   const priority = NOTICE_RULES[kind].urgent ? -1 : 0;
-  for (const { id: recipientId } of await selectRecipients(database, kind, patientId, roles)) {
+  for (const { id: recipientId } of await selectRecipients(database, kind, patientId)) {
+    if (userIds && !userIds.includes(recipientId)) continue;
     const key = `${kind}:${causeId}:${recipientId}`;
     await addNoticeJob(
       database,
@@ -67,11 +69,8 @@ export async function queueAlertNotices(database: Database, alert: Alert): Promi
   }
 }
 
-export function queueUnreadMessageCheck(
-  database: Database,
-  { channelId, id, senderRole }: ConsultMessage
-) {
-  const payload = { patientId: channelId, messageId: id, senderRole };
+export function queueUnreadMessageCheck(database: Database, { channelId, id }: ConsultMessage) {
+  const payload = { patientId: channelId, messageId: id };
   return addNoticeJob(database, 'checkUnreadMessage', payload, {
     delayMs: UNREAD_MESSAGE_DELAY_MS,
   });

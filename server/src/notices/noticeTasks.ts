@@ -1,31 +1,27 @@
-import {
-  getLocalDay,
-  MAX_PAGE_SIZE,
-  type Alert,
-  type MessageKey,
-  type Role,
-} from '@cleartide/core';
+import { getLocalDay, MAX_PAGE_SIZE, type Alert, type MessageKey } from '@cleartide/core';
 import type { TaskList } from 'graphile-worker';
 import { selectAlertsByIds } from '../alerts/alertQueries';
-import { claimUnreadNotice } from '../consult/readStateQueries';
+import { claimAlertNotices } from '../alerts/alertWrites';
+import { claimUnreadNotice, selectUsersToNotify } from '../consult/readStateQueries';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/query';
 import { deliverText } from '../delivery/deliverText';
 import { getDeliveryTranslator, type DeliveryMessages } from '../delivery/messages';
 import { selectProfile } from '../patients/patientQueries';
-import { runPatientTransaction } from '../patients/patientTransaction';
+import { runPatientTransaction, type PatientTransaction } from '../patients/patientTransaction';
 import { getTodayInZone } from '../patients/timeZones';
 import { selectRecordPage } from '../records/recordQueries';
 import { queueNotice, type NoticeTaskPayloads } from './noticeQueue';
 import { selectRecipients } from './recipientQueries';
 
 /** The first manual exchange of a day often retains fluid, which the later ones remove. */
-async function isPartDayManualUf(database: Database, { metric, patientId, measuredAt }: Alert) {
+async function isPartDayManualUf(
+  { database, patient }: PatientTransaction,
+  { metric, measuredAt }: Alert
+) {
   if (metric !== 'dailyUf') return false;
   const day = getLocalDay(measuredAt);
-  const { timeZone } = await selectProfile(database, patientId);
-  if (day < getTodayInZone(timeZone)) return false;
-  const { items } = await selectRecordPage(database, 'exchanges', patientId, {
+  if (day < getTodayInZone(patient.timeZone)) return false;
+  const { items } = await selectRecordPage(database, 'exchanges', patient.id, {
     from: day,
     to: day,
     limit: MAX_PAGE_SIZE,
@@ -62,11 +58,17 @@ export function createNoticeTasks(context: ServerContext): TaskList {
     },
 
     async checkOpenAlerts(alertIds) {
-      for (const alert of await selectAlertsByIds(pool, alertIds)) {
-        if (alert.state === 'open' && !(await isPartDayManualUf(pool, alert))) {
-          return queueNotice(pool, 'alert', alert.patientId, alert.id);
+      const [firstAlert] = await selectAlertsByIds(pool, alertIds);
+      if (!firstAlert) return;
+      await runPatientTransaction(context, firstAlert.patientId, async (transaction) => {
+        const { database, patient } = transaction;
+        const dueIds: string[] = [];
+        for (const alert of await selectAlertsByIds(database, alertIds)) {
+          if (!(await isPartDayManualUf(transaction, alert))) dueIds.push(alert.id);
         }
-      }
+        const [claimedId] = await claimAlertNotices(database, dueIds);
+        if (claimedId) await queueNotice(database, 'alert', patient.id, claimedId);
+      });
     },
 
     async checkUnreviewedAlert({ alertId }) {
@@ -75,11 +77,11 @@ export function createNoticeTasks(context: ServerContext): TaskList {
         await queueNotice(pool, 'unreviewedAlert', alert.patientId, alertId);
     },
 
-    checkUnreadMessage: ({ patientId, messageId, senderRole }) =>
+    checkUnreadMessage: ({ patientId, messageId }) =>
       runPatientTransaction(context, patientId, async ({ database }) => {
         if (!(await claimUnreadNotice(database, messageId))) return;
-        const roles: Role[] = senderRole === 'clinician' ? ['patient', 'family'] : ['clinician'];
-        await queueNotice(database, 'unreadMessage', patientId, messageId, roles);
+        const userIds = await selectUsersToNotify(database, patientId, messageId);
+        await queueNotice(database, 'unreadMessage', patientId, messageId, userIds);
       }),
   };
   return tasks as TaskList;

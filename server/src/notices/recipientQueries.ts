@@ -11,18 +11,13 @@ export interface Recipient {
   language: Language;
 }
 
-/** Returns those who can read the patient now, have one of `roles` and have not turned `kind` off. */
-export function selectRecipients(
-  database: Database,
-  kind: NoticeKind,
-  patientId: string,
-  roles: Role[] = NOTICE_RULES[kind].roles
-) {
+/** Returns those who can read the patient now, are sent `kind` and have not turned it off. */
+export function selectRecipients(database: Database, kind: NoticeKind, patientId: string) {
   return queryRows<Recipient>(
     database,
     `SELECT id, role, email, phone, language FROM users
       WHERE id = ANY(${PATIENT_AUDIENCE_SQL}) AND role = ANY($2) AND closed_at IS NULL
         AND coalesce((notices -> $3::text)::boolean, true)`,
-    [patientId, roles, NOTICE_RULES[kind].setting]
+    [patientId, NOTICE_RULES[kind].roles, NOTICE_RULES[kind].setting]
   );
 }
