@@ -1,0 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { CloudOff } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../api/httpClient';
+import { formatInstant } from '../lib/format';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+
+export function Skeleton() {
+  return (
+    <div
+      role="status"
+      aria-label="Loading"
+      className="w-full space-y-3 p-gutter motion-safe:animate-pulse"
+    >
+      {['w-1/3', 'w-full', 'w-5/6', 'w-2/3'].map((width) => (
+        <div key={width} className={`h-6 rounded-lg bg-raised ${width}`} />
+      ))}
+    </div>
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'dataUpdatedAt'> & {
+    refetch: () => unknown;
+  };
+  /** What is being loaded, such as "the worklist". */
+  subject: string;
+  /** Replaces the content when the data is an empty array. */
+  empty?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading, failed, empty and loaded states. Outdated data is marked as such. */
+export function QueryView<Data>({ query, subject, empty, children }: QueryViewProps<Data>) {
+  const { data, error } = query;
+  const retryButton = (
+    <Button size="small" isBusy={query.isFetching} onClick={() => query.refetch()}>
+      Try again
+    </Button>
+  );
+
+  if (data === undefined) {
+    if (!error) return <Skeleton />;
+    return (
+      <div role="alert" className="m-auto">
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          title={`Could not load ${subject}`}
+          action={retryButton}
+        >
+          {getErrorMessage(error)}
+        </EmptyState>
+      </div>
+    );
+  }
+  return (
+    <>
+      {error && (
+        <div className="p-2">
+          <Notice tone="warning" action={retryButton}>
+            Could not update {subject}. Last updated: {formatInstant(query.dataUpdatedAt)}.
+          </Notice>
+        </div>
+      )}
+      {empty && Array.isArray(data) && data.length === 0 ? empty : children(data)}
+    </>
+  );
+}
