@@ -1,6 +1,6 @@
-import { buildExchange, buildLab, buildVitals, createTimestamp } from '../../test/support/inputs';
+import { buildExchange, buildLab, buildVitals, createMiddayClock } from '../../test/support/inputs';
+import { deleteRecord, editRecord, listEventPayloads } from '../../test/support/records';
 import { startTestServer } from '../../test/support/testServer';
-import { waitUntil } from '../../test/support/waitUntil';
 
 let server, clinic, patient, socket;
 
@@ -18,21 +18,12 @@ const getTime = (clockTime) => `2026-03-10T${clockTime}+08:00`;
 const saveVitals = (fields) => patient.post('/vitals', buildVitals(fields));
 const saveExchange = (fields) => patient.post('/exchanges', buildExchange(fields));
 const saveLab = (fields) => patient.post('/labs', buildLab(fields));
-const editRecord = (kind, record, fields) =>
-  patient.put(`/${kind}/${record.id}`, { ...record, ...fields, updatedAt: createTimestamp() });
-const deleteRecord = (kind, record) =>
-  patient.delete(`/${kind}/${record.id}?updatedAt=${createTimestamp()}`);
 const listAlerts = () => patient.listItems('/alerts');
 const acknowledgeNewestAlert = async () =>
   patient.post(`/alerts/${(await listAlerts())[0].id}/ack`);
 
-/** Events arrive in order, so every earlier alert:new has arrived once a marker record's event has. */
 async function listNotifiedValues() {
-  const marker = await saveVitals({ urineMl: 500 });
-  await waitUntil(() => socket.received.some(({ payload }) => payload.record?.id === marker.id));
-  return socket.received
-    .filter(({ name }) => name === 'alert:new')
-    .map(({ payload }) => payload.value);
+  return (await listEventPayloads(patient, socket, 'alert:new')).map(({ value }) => value);
 }
 
 describe('the latest reading decides', () => {
@@ -65,17 +56,19 @@ describe('the latest reading decides', () => {
 
   test('deleting that later reading opens the alert again', async () => {
     await saveVitals({ weightKg: 62.5 });
-    await deleteRecord('vitals', await saveVitals({ weightKg: 61 }));
+    await deleteRecord(patient, 'vitals', await saveVitals({ weightKg: 61 }));
     expect(await listAlerts()).toMatchObject([{ value: 62.5, state: 'open', resolution: null }]);
   });
 
   test('deleting the source record resolves its alert', async () => {
-    await deleteRecord('vitals', await saveVitals({ weightKg: 62.5 }));
+    await deleteRecord(patient, 'vitals', await saveVitals({ weightKg: 62.5 }));
     expect(await listAlerts()).toMatchObject([{ state: 'resolved', resolution: 'record_deleted' }]);
   });
 
   test('removing the value from the source record resolves its alert', async () => {
-    await editRecord('vitals', await saveVitals({ weightKg: 62.5, pulse: 70 }), { weightKg: null });
+    await editRecord(patient, 'vitals', await saveVitals({ weightKg: 62.5, pulse: 70 }), {
+      weightKg: null,
+    });
     expect(await listAlerts()).toMatchObject([{ state: 'resolved', resolution: 'record_edited' }]);
   });
 
@@ -115,7 +108,7 @@ describe('an acknowledged alert', () => {
   });
 
   test('is replaced by an open alert and a notice when its value is edited', async () => {
-    await editRecord('vitals', record, { systolic: 200 });
+    await editRecord(patient, 'vitals', record, { systolic: 200 });
     expect(await listAlerts()).toMatchObject([
       { value: 200, state: 'open' },
       { value: 165, resolution: 'record_edited' },
@@ -124,14 +117,14 @@ describe('an acknowledged alert', () => {
   });
 
   test('is unchanged when another field is edited', async () => {
-    await editRecord('vitals', record, { pulse: 80 });
+    await editRecord(patient, 'vitals', record, { pulse: 80 });
     expect(await listAlerts()).toMatchObject([{ value: 165, state: 'acknowledged' }]);
     expect(await listNotifiedValues()).toEqual([165]);
   });
 
   test('is not acknowledged again by a late repeat, once it has reopened', async () => {
     const [seen] = await listAlerts();
-    await deleteRecord('vitals', await saveVitals({ systolic: 120 }));
+    await deleteRecord(patient, 'vitals', await saveVitals({ systolic: 120 }));
     const alert = await patient.post(`/alerts/${seen.id}/ack?createdAt=${seen.createdAt}`);
     expect(alert.state).toBe('open');
   });
@@ -168,6 +161,13 @@ describe('changed limits', () => {
     });
   });
 
+  test('can be reset to the default', async () => {
+    await setLimits('systolic', { low: 90, high: 180 });
+    await saveVitals({ systolic: 170 });
+    await clinic.staff.delete(`/patients/${patient.id}/thresholds/systolic`);
+    expect(await listAlerts()).toMatchObject([{ limit: 160, state: 'open' }]);
+  });
+
   test('include a new dry weight', async () => {
     await saveVitals({ weightKg: 61.5 });
     await clinic.staff.put(`/patients/${patient.id}/dry-weight`, { dryWeightKg: 59 });
@@ -186,7 +186,7 @@ describe('daily UF', () => {
     saveExchange({ drainMl: 2000 + ufMl, startedAt: getTime(clockTime) });
 
   test('is worded "so far today" while the day runs', async () => {
-    await saveExchange({ drainMl: 1900 });
+    await saveExchange({ drainMl: 1900, startedAt: createMiddayClock().getTimeHoursAgo(0) });
     expect((await listAlerts())[0].ruleText).toContain('−100 mL so far today');
   });
 
@@ -215,6 +215,13 @@ describe('daily UF', () => {
     await acknowledgeNewestAlert();
     await saveUf(-400, '12:00');
     expect(await listAlerts()).toMatchObject([{ value: -500, state: 'open' }]);
+  });
+
+  test('needs a new review when the total gets worse', async () => {
+    await saveUf(-100, '07:00');
+    await clinic.staff.post(`/alerts/${(await listAlerts())[0].id}/review`);
+    await saveUf(-800, '12:00');
+    expect(await listAlerts()).toMatchObject([{ value: -900, reviewedAt: null }]);
   });
 
   test('is right after simultaneous writes', async () => {
@@ -255,16 +262,22 @@ describe('an urgent alert', () => {
   test('is retracted, but stays on the worklist, when its record is corrected', async () => {
     const record = await saveExchange({ effluent: 'cloudy' });
     await saveExchange();
-    await editRecord('exchanges', record, { effluent: 'clear' });
+    await editRecord(patient, 'exchanges', record, { effluent: 'clear' });
     const row = (await clinic.staff.listItems('/worklist')).find(
       ({ patientId }) => patientId === patient.id
     );
     expect(row.reasons).toMatchObject([{ type: 'urgentAlert', alert: { retracted: true } }]);
   });
 
+  test('stays active for staff only when its record is deleted', async () => {
+    await deleteRecord(patient, 'exchanges', await saveExchange({ effluent: 'cloudy' }));
+    expect(await listActiveAlerts(patient)).toEqual([]);
+    expect(await listActiveAlerts(clinic.staff)).toHaveLength(1);
+  });
+
   test('is not retracted when only the time of its record is edited', async () => {
     await saveExchange({ startedAt: getTime('12:00') });
-    await editRecord('exchanges', await saveExchange({ effluent: 'cloudy' }), {
+    await editRecord(patient, 'exchanges', await saveExchange({ effluent: 'cloudy' }), {
       startedAt: getTime('07:00'),
     });
     expect(await listActiveAlerts(patient)).toMatchObject([

@@ -10,7 +10,7 @@ export class ApiClient {
 
   /** Returns `{ status, body, headers }` whatever the status. A non-JSON body is a Buffer. */
   async request(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(this.url + path, {
       method,
       headers: {
@@ -40,6 +40,12 @@ export class ApiClient {
     return reply.body;
   }
 
+  /** Returns the status and the reply's `error` fields: `{ status, code, message, fields }`. */
+  async requestError(method, path, body) {
+    const reply = await this.request(method, path, body);
+    return { status: reply.status, ...reply.body.error };
+  }
+
   get = (path) => this.requestBody('GET', path);
   post = (path, body) => this.requestBody('POST', path, body);
   put = (path, body) => this.requestBody('PUT', path, body);
@@ -48,12 +54,13 @@ export class ApiClient {
   listItems = async (path) => (await this.get(path)).items;
 
   /** Opens a socket. Its `received` property lists every event as `{ name, payload }`. */
-  connectSocket() {
+  connectSocket(options) {
     const socket = io(this.url, {
       auth: { token: this.token },
       transports: ['websocket'],
       reconnection: false,
       forceNew: true,
+      ...options,
     });
     socket.received = [];
     socket.onAny((name, payload) => socket.received.push({ name, payload }));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { formatOffsetDateTime } from '@cleartide/core';
 
 let lastTimestampMs = 0;
 
@@ -10,6 +11,17 @@ export function createTimestamp() {
 
 export function getTimeHoursAgo(hours) {
   return new Date(Date.now() - hours * 3_600_000).toISOString();
+}
+
+/** Returns a time zone in which it is now about noon, so that its date holds throughout a test. */
+export function createMiddayClock() {
+  const offsetHours = 12 - new Date().getUTCHours();
+  return {
+    // The sign in an Etc/GMT name is the opposite of the offset's.
+    timeZone: `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`,
+    getTimeHoursAgo: (hours) =>
+      formatOffsetDateTime(Date.parse(getTimeHoursAgo(hours)), offsetHours * 60),
+  };
 }
 
 function buildVersion() {

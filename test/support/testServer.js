@@ -26,14 +26,15 @@ export async function startTestServer({ environment, ...dependencies } = {}) {
   const smsMessages = [];
   const logLines = [];
 
-  const server = await startServer({
+  const serverDependencies = {
     settings: readSettings(buildEnvironment(database.url, environment)),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     pool,
     mailer: { sendMail: async (mail) => void mails.push(mail) },
     smsSender: { sendSms: async (sms) => void smsMessages.push(sms) },
     ...dependencies,
-  });
+  };
+  let server = await startServer(serverDependencies);
 
   return {
     url: server.url,
@@ -44,6 +45,12 @@ export async function startTestServer({ environment, ...dependencies } = {}) {
     logLines,
     anonymous: new ApiClient(server.url),
     ...createAccountFactory({ url: server.url, pool, mails }),
+    /** Stops the server and starts a new one on the same database and port. */
+    async restart() {
+      const settings = { ...serverDependencies.settings, port: Number(new URL(server.url).port) };
+      await server.close();
+      server = await startServer({ ...serverDependencies, settings });
+    },
     async close() {
       await server.close();
       await pool.end();
