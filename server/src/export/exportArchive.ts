@@ -1,4 +1,4 @@
-import { buffer as readBuffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import { selectAlertPage } from '../alerts/alertQueries';
 import { selectCareRecordPage } from '../care/careQueries';
@@ -72,5 +72,5 @@ export async function buildExportArchive(source: DownloadSource): Promise<Buffer
   };
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
   archive.end();
-  return readBuffer(archive.outputStream);
+  return Buffer.concat(await Readable.from(archive.outputStream).toArray());
 }

@@ -30,7 +30,7 @@ export const en = {
     notRecorded: 'Not recorded',
     bags: 'Exchanges by bag',
   },
-  chart: { high: '{{name}} max', low: '{{name}} min', empty: 'Not recorded in this period.' },
+  chart: { high: '{{name}} limit', low: '{{name}} limit', empty: 'Not recorded in this period.' },
   days: {
     title: 'Day by day',
     caption:

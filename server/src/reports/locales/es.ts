@@ -32,7 +32,11 @@ export const es: ReportMessages = {
     notRecorded: 'Sin registros',
     bags: 'Intercambios por bolsa',
   },
-  chart: { high: '{{name}} máx.', low: '{{name}} mín.', empty: 'Sin registros en este periodo.' },
+  chart: {
+    high: '{{name}}: límite',
+    low: '{{name}}: límite',
+    empty: 'Sin registros en este periodo.',
+  },
   days: {
     title: 'Día a día',
     caption:

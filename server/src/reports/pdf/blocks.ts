@@ -2,6 +2,8 @@ import { drawText, wrapText, type PdfDocument } from './text';
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES, type TextStyle } from './theme';
 
 const SECTION_GAP = 14;
+/** Moving anything taller to the next page would leave too much of a page empty. */
+const MAX_UNSPLIT_HEIGHT = 0.6 * PAGE.height;
 
 /** A full-width part of a page that is never split. */
 export interface Block {
@@ -24,6 +26,12 @@ export function createGap(height: number): Block {
 
 export function attachToNext(blocks: Block[]): Block[] {
   return blocks.map((block) => ({ ...block, keepWithNext: true }));
+}
+
+/** Keeps `blocks` on one page, unless they are too tall for that. */
+export function keepTogether(blocks: Block[]): Block[] {
+  if (sumHeights(blocks) > MAX_UNSPLIT_HEIGHT) return blocks;
+  return [...attachToNext(blocks.slice(0, -1)), ...blocks.slice(-1)];
 }
 
 export function drawHairline(

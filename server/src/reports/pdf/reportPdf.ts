@@ -4,7 +4,7 @@ import { RECORD_KINDS } from '@cleartide/core';
 import PDFDocument from 'pdfkit';
 import type { ReportData } from '../reportData';
 import type { ReportFormatter } from '../reportFormatter';
-import { layoutHeading, layoutParagraph, type Block } from './blocks';
+import { keepTogether, layoutHeading, layoutParagraph, type Block } from './blocks';
 import { paginateBlocks } from './pagination';
 import { layoutCharts } from './sections/charts';
 import { layoutDays } from './sections/days';
@@ -37,7 +37,7 @@ function* layoutReport(context: SectionContext): Generator<Block> {
     yield* layoutParagraph(document, translateReport('summary.empty'), TEXT_STYLES.mutedBody);
   }
   yield* layoutAlerts(context);
-  yield* layoutPrescription(context);
+  yield* keepTogether([...layoutPrescription(context)]);
 }
 
 /**

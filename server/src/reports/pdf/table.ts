@@ -13,14 +13,24 @@ export interface Column {
   align?: 'right';
 }
 
-export type Cell = string | { text: string; style: TextStyle };
-
-/** A flagged cell is bold as well as red, so that it also stands out in black and white. */
-export function createCell(lines: string[], isFlagged = false) {
-  return { text: lines.join('\n'), style: isFlagged ? TEXT_STYLES.flaggedCell : TEXT_STYLES.cell };
+export interface StyledText {
+  text: string;
+  style: TextStyle;
 }
 
-function positionColumns(columns: Column[]) {
+/** Plain text, or styled texts that each start a line. */
+export type Cell = string | StyledText[];
+
+/** A flagged value is bold as well as red, so that it also stands out in black and white. */
+export function styleValue(text: string, isFlagged = false): StyledText {
+  return { text, style: isFlagged ? TEXT_STYLES.flaggedCell : TEXT_STYLES.cell };
+}
+
+export function styleDetail(text: string): StyledText {
+  return { text, style: TEXT_STYLES.mutedCell };
+}
+
+function positionColumns(columns: Omit<Column, 'title'>[]) {
   const scale = CONTENT_WIDTH / columns.reduce((sum, { width }) => sum + width, 0);
   let right = PAGE.margin;
   return columns.map(({ width, align }) => {
@@ -38,10 +48,12 @@ function layoutRow(
   repeatedHeader?: Block[]
 ): Block[] {
   const cells = positions.map(({ x, align, textWidth }, columnIndex) => {
-    const cell = row[columnIndex] ?? '';
-    const { text, style } =
-      typeof cell === 'string' ? { text: cell, style: TEXT_STYLES.cell } : cell;
-    return { x, align, style, lines: wrapText(document, text, style, textWidth) };
+    const cell = row[columnIndex] ?? [];
+    const lines = (typeof cell === 'string' ? [styleValue(cell)] : cell).flatMap(
+      ({ text, style }) =>
+        wrapText(document, text, style, textWidth).map((line) => ({ text: line, style }))
+    );
+    return { x, align, lines };
   });
   const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
 
@@ -54,9 +66,9 @@ function layoutRow(
       repeatedHeader,
       keepWithNext: !isLastLine && lineIndex < MAX_UNSPLIT_LINE_COUNT - 1,
       draw(top) {
-        for (const { x, align, style, lines } of cells) {
+        for (const { x, align, lines } of cells) {
           const line = lines[lineIndex];
-          if (line) drawText(document, line, style, { x, top: top + paddingTop, align });
+          if (line) drawText(document, line.text, line.style, { x, top: top + paddingTop, align });
         }
         if (isLastLine) drawHairline(document, top + height);
       },
@@ -64,7 +76,10 @@ function layoutRow(
   });
 }
 
-/** Lays out a table whose cells wrap and whose header is repeated on each page. */
+/**
+ * Lays out a table whose cells wrap and whose header is repeated on each page. A row of one cell
+ * spans every column.
+ */
 export function* layoutTable<Item>(
   document: PdfDocument,
   columns: Column[],
@@ -73,7 +88,7 @@ export function* layoutTable<Item>(
   totalRow?: Cell[]
 ): Generator<Block> {
   const positions = positionColumns(columns);
-  const titles = columns.map(({ title }) => ({ text: title, style: TEXT_STYLES.columnTitle }));
+  const titles = columns.map(({ title }) => [{ text: title, style: TEXT_STYLES.columnTitle }]);
   const titleLines = layoutRow(document, positions, titles);
   const drawBackground = (top: number) =>
     document
@@ -83,6 +98,10 @@ export function* layoutTable<Item>(
   const header = attachToNext([{ height: 0, draw: drawBackground }, ...titleLines]);
 
   yield* header;
-  for (const item of items) yield* layoutRow(document, positions, buildRow(item), header);
+  for (const item of items) {
+    const row = buildRow(item);
+    const rowPositions = row.length === 1 ? positionColumns([{ width: 1 }]) : positions;
+    yield* layoutRow(document, rowPositions, row, header);
+  }
   if (totalRow) yield* layoutRow(document, positions, totalRow, header);
 }

@@ -12,11 +12,18 @@ const CAP_HEIGHT = 0.714;
 
 const graphemeSegmenter = new Intl.Segmenter();
 
+function measureRuns(document: PdfDocument, line: string, style: TextStyle) {
+  let width = 0;
+  const runs = splitFontRuns(line, style.weight).map(({ text, font }) => {
+    const offset = width;
+    width += document.font(font, style.size).widthOfString(text);
+    return { text, font, offset };
+  });
+  return { runs, width };
+}
+
 export function measureText(document: PdfDocument, line: string, style: TextStyle): number {
-  return splitFontRuns(line, style.weight).reduce(
-    (width, { text, fontPath }) => width + document.font(fontPath, style.size).widthOfString(text),
-    0
-  );
+  return measureRuns(document, line, style).width;
 }
 
 /** Draws one line. `x` is its left edge, centre or right edge, according to `align`. */
@@ -27,11 +34,11 @@ export function drawText(
   { x, top, align = 'left' }: { x: number; top: number; align?: Alignment }
 ): void {
   const baseline = top + (style.lineHeight + style.size * CAP_HEIGHT) / 2;
-  let left = x - measureText(document, line, style) * ALIGNMENT_OFFSETS[align];
-  for (const { text, fontPath } of splitFontRuns(line, style.weight)) {
-    document.font(fontPath, style.size).fillColor(style.color);
-    document.text(text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
-    left += document.widthOfString(text);
+  const { runs, width } = measureRuns(document, line, style);
+  const left = x - width * ALIGNMENT_OFFSETS[align];
+  for (const { text, font, offset } of runs) {
+    document.font(font, style.size).fillColor(style.color);
+    document.text(text, left + offset, baseline, { lineBreak: false, baseline: 'alphabetic' });
   }
 }
 

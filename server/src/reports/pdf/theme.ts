@@ -34,6 +34,7 @@ export const TEXT_STYLES = {
   caption: { size: 7.5, lineHeight: 11, weight: 'regular', color: COLORS.muted },
   columnTitle: { size: 7.5, lineHeight: 11, weight: 'bold', color: COLORS.muted },
   cell: { size: 8, lineHeight: 11, weight: 'regular', color: COLORS.text },
+  mutedCell: { size: 8, lineHeight: 11, weight: 'regular', color: COLORS.muted },
   boldCell: { size: 8, lineHeight: 11, weight: 'bold', color: COLORS.text },
   flaggedCell: { size: 8, lineHeight: 11, weight: 'bold', color: COLORS.urgent },
 } satisfies Record<string, TextStyle>;

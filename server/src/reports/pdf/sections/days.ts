@@ -1,19 +1,18 @@
 import {
-  extractReadings,
-  findViolation,
   getLocalDay,
   getRecordTime,
   listDays,
-  type DialysisSession,
-  type Metric,
+  type DayRange,
   type PatientRecord,
-  type VitalMetric,
-  type VitalRecord,
 } from '@cleartide/core';
 import { layoutHeading, type Block } from '../blocks';
-import { createCell, layoutTable, type Cell, type Column } from '../table';
+import { layoutTable, styleDetail, styleValue, type Cell, type Column } from '../table';
 import { TEXT_STYLES } from '../theme';
+import { buildEffluentCell, buildVitalCells, buildVolumeCells } from './dayCells';
 import type { SectionContext } from './sectionContext';
+
+/** A longer gap between records takes one row, instead of pages of blank ones. */
+const MAX_BLANK_ROW_COUNT = 31;
 
 function listColumns({ formatter }: SectionContext): Column[] {
   const { translate, translateReport, getUnit } = formatter;
@@ -50,90 +49,59 @@ function groupByDay<Item extends PatientRecord>(records: readonly Item[]): Map<s
   return groups;
 }
 
-/** A cloudy or bloody bag outranks the day's clear ones. Missing effluent is not "clear". */
-function buildEffluentCell({ formatter }: SectionContext, sessions: DialysisSession[]): Cell {
-  const effluents = [...new Set(sessions.flatMap(({ effluent }) => effluent ?? []))];
-  const abnormal = effluents.filter((effluent) => effluent !== 'clear');
-  const isFlagged = abnormal.length > 0;
-  const names = (isFlagged ? abnormal : effluents).map((name) =>
-    formatter.translate(`effluent.${name}`)
-  );
-  return createCell(names, isFlagged);
-}
-
-/** Returns the count, fill, drain and UF of `sessions`, which are blank when there are none. */
-function buildVolumeCells(
-  { formatter, profile }: SectionContext,
-  sessions: readonly DialysisSession[]
-) {
-  const sumField = (field: 'fillMl' | 'drainMl' | 'ufMl') =>
-    sessions.reduce((sum, session) => sum + session[field], 0);
-  const ufMl = sumField('ufMl');
-  const isUfFlagged = findViolation({ metric: 'dailyUf', value: ufMl }, profile) !== null;
-  const cells = [
-    createCell([String(sessions.length)]),
-    createCell([String(sumField('fillMl'))]),
-    createCell([String(sumField('drainMl'))]),
-    createCell([formatter.formatValue('dailyUf', ufMl)], isUfFlagged),
-  ];
-  return sessions.length > 0 ? cells : cells.map(() => createCell([]));
-}
-
-/** Each reading of the day has its own line, so that a later one never hides an earlier one. */
-function buildVitalCells({ formatter, profile }: SectionContext, vitals: VitalRecord[]): Cell[] {
-  const readings = vitals.flatMap(extractReadings);
-  const listReadings = (metric: Metric) => readings.filter((reading) => reading.metric === metric);
-  const isFlagged = (metric: Metric) =>
-    listReadings(metric).some((reading) => findViolation(reading, profile));
-  const buildMetricCell = (metric: VitalMetric) =>
-    createCell(
-      listReadings(metric).map(({ value }) => formatter.formatValue(metric, value)),
-      isFlagged(metric)
-    );
-  const pressures = vitals
-    .filter(({ systolic, diastolic }) => systolic ?? diastolic)
-    .map(formatter.formatPressure);
-  return [
-    buildMetricCell('weight'),
-    createCell(pressures, isFlagged('systolic') || isFlagged('diastolic')),
-    buildMetricCell('pulse'),
-    buildMetricCell('temperature'),
-    createCell(vitals.flatMap(({ urineMl }) => urineMl?.toString() ?? [])),
-    buildMetricCell('glucose'),
-  ];
+/** Returns the days of each row: one day, or a long gap between records. */
+function listRowRanges(range: DayRange, hasRecords: (day: string) => boolean): DayRange[] {
+  const runs: DayRange[] = [];
+  for (const day of listDays(range)) {
+    const previous = runs.at(-1);
+    if (previous && !hasRecords(previous.to) && !hasRecords(day)) previous.to = day;
+    else runs.push({ from: day, to: day });
+  }
+  return runs.flatMap((run) => {
+    const days = listDays(run);
+    return days.length > MAX_BLANK_ROW_COUNT ? [run] : days.map((day) => ({ from: day, to: day }));
+  });
 }
 
 function buildTotalRow(context: SectionContext): Cell[] | undefined {
   const { records, formatter } = context;
   if (records.exchanges.length === 0) return undefined;
-  const totals = buildVolumeCells(context, records.exchanges).map(({ text }) => text);
+  const totals = buildVolumeCells(context, records.exchanges)
+    .flat()
+    .map(({ text }) => text);
   const texts = [formatter.translateReport('days.total'), '', ...totals];
-  return texts.map((text) => ({ text, style: TEXT_STYLES.boldCell }));
+  return texts.map((text) => [{ text, style: TEXT_STYLES.boldCell }]);
 }
 
 export function* layoutDays(context: SectionContext): Generator<Block> {
   const { document, records, range, createdAt } = context;
-  const { translateReport, formatDate } = context.formatter;
+  const { translateReport, formatDate, formatPeriod } = context.formatter;
   const sessionsByDay = groupByDay(records.exchanges);
   const vitalsByDay = groupByDay(records.vitals);
 
   function buildDayRow(day: string): Cell[] {
     const sessions = sessionsByDay.get(day) ?? [];
-    const isPartDay = day === getLocalDay(createdAt) && sessions.length > 0;
+    const dateCell = [styleValue(formatDate(day))];
+    if (day === getLocalDay(createdAt)) dateCell.push(styleDetail(translateReport('days.partDay')));
     return [
-      isPartDay ? `${formatDate(day)}\n${translateReport('days.partDay')}` : formatDate(day),
+      dateCell,
       buildEffluentCell(context, sessions),
       ...buildVolumeCells(context, sessions),
       ...buildVitalCells(context, vitalsByDay.get(day) ?? []),
     ];
   }
 
+  function buildGapRow(gap: DayRange): Cell[] {
+    const value = translateReport('summary.missedDayCount', { count: listDays(gap).length });
+    return [[styleDetail(translateReport('labelledValue', { label: formatPeriod(gap), value }))]];
+  }
+
   yield* layoutHeading(document, translateReport('days.title'), translateReport('days.caption'));
   yield* layoutTable(
     document,
     listColumns(context),
-    listDays(range),
-    buildDayRow,
+    listRowRanges(range, (day) => sessionsByDay.has(day) || vitalsByDay.has(day)),
+    (days) => (days.from === days.to ? buildDayRow(days.from) : buildGapRow(days)),
     buildTotalRow(context)
   );
 }

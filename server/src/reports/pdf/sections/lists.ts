@@ -6,7 +6,7 @@ import {
   type Alert,
 } from '@cleartide/core';
 import { layoutHeading, layoutParagraph, type Block } from '../blocks';
-import { createCell, layoutTable, type Cell } from '../table';
+import { layoutTable, styleDetail, styleValue, type Cell } from '../table';
 import { TEXT_STYLES } from '../theme';
 import type { SectionContext } from './sectionContext';
 
@@ -45,10 +45,12 @@ export function* layoutLabs(context: SectionContext): Generator<Block> {
   yield* layoutTable(document, columns, labs, (lab) => [
     formatter.formatDate(lab.sampledOn),
     formatter.formatLabName(lab.test),
-    createCell(
-      [formatter.formatLabValue(lab)],
-      extractReadings(lab).some((reading) => findViolation(reading, profile))
-    ),
+    [
+      styleValue(
+        formatter.formatLabValue(lab),
+        extractReadings(lab).some((reading) => findViolation(reading, profile))
+      ),
+    ],
   ]);
 }
 
@@ -56,17 +58,17 @@ function buildAlertRow({ createdAt, formatter }: SectionContext, alert: Alert): 
   const { translate, translateReport } = formatter;
   const { title, value, rule } = describeAlert(alert, getLocalDay(createdAt), formatter);
   const description = alert.urgent
-    ? [translateReport('labelledValue', { label: translate('alert.urgent'), value: title })]
-    : [title, rule];
-  const state = [translate(`alertState.${alert.state}`)];
-  if (alert.retracted) state.push(translateReport('alerts.retracted'));
-  else if (alert.resolution) state.push(translate(`resolution.${alert.resolution}`));
-  return [
-    formatter.formatDateTime(alert.measuredAt),
-    createCell(description, alert.urgent),
-    value ?? '',
-    createCell(state),
-  ];
+    ? [
+        styleValue(
+          translateReport('labelledValue', { label: translate('alert.urgent'), value: title }),
+          true
+        ),
+      ]
+    : [styleValue(title), styleDetail(rule)];
+  const state = [styleValue(translate(`alertState.${alert.state}`), alert.state !== 'resolved')];
+  if (alert.retracted) state.push(styleDetail(translateReport('alerts.retracted')));
+  else if (alert.resolution) state.push(styleDetail(translate(`resolution.${alert.resolution}`)));
+  return [formatter.formatDateTime(alert.measuredAt), description, value ?? '', state];
 }
 
 export function* layoutAlerts(context: SectionContext): Generator<Block> {

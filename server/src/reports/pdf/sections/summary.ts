@@ -1,4 +1,4 @@
-import { BAG_STRENGTHS, buildTrend, listDays } from '@cleartide/core';
+import { BAG_STRENGTHS, buildTrend, getLocalDay, listDays, type TrendPoint } from '@cleartide/core';
 import { layoutParagraph, type Block } from '../blocks';
 import { drawText, type PdfDocument } from '../text';
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES } from '../theme';
@@ -18,11 +18,19 @@ function buildEmptyTile({ formatter }: SectionContext, label: string): Tile {
   return { label, figure: '–', detail, color: COLORS.muted };
 }
 
+/** A day before dialysis began, or after today, is not a missed day. */
+function countDialysisDays({ range, profile, createdAt }: SectionContext, totals: TrendPoint[]) {
+  const expectedDays = listDays(range).filter(
+    (day) => day >= profile.dialysisStart && day <= getLocalDay(createdAt)
+  );
+  return new Set([...expectedDays, ...totals.map(({ time }) => time)]).size;
+}
+
 function buildDialysisTiles(context: SectionContext): Tile[] {
   const { records, range, profile } = context;
   const { translateReport, formatMeasurement, formatValue } = context.formatter;
   const { points, statistics } = buildTrend('dailyUf', records, range, profile);
-  const dayCount = listDays(range).length;
+  const dayCount = countDialysisDays(context, points);
   const averageLabel = translateReport('summary.averageUf');
   const totalLabel = translateReport('summary.totalUf');
   const daysTile = {
