@@ -44,7 +44,7 @@
     @apply px-3 py-2.5 first:pl-gutter last:pr-gutter;
   }
   .data-table :where(thead th) {
-    @apply whitespace-nowrap text-caption font-medium text-muted;
+    @apply whitespace-nowrap align-top text-caption font-medium text-muted;
   }
   .data-table :where(tbody th) {
     @apply font-medium;

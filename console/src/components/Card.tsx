@@ -6,13 +6,17 @@ interface CardProps {
   actions?: ReactNode;
   /** Removes the padding around the content, for a table or list that spans the card. */
   isFlush?: boolean;
+  isHighlighted?: boolean;
   children?: ReactNode;
 }
 
-export function Card({ title, description, actions, isFlush, children }: CardProps) {
+export function Card({ title, description, actions, isFlush, isHighlighted, children }: CardProps) {
   const titleId = useId();
   return (
-    <section aria-labelledby={titleId} className="surface min-w-0">
+    <section
+      aria-labelledby={titleId}
+      className={`surface min-w-0 ${isHighlighted ? 'border-primary/50' : ''}`}
+    >
       <div className="flex items-start justify-between gap-4 px-gutter py-4">
         <div className="min-w-0">
           <h2 id={titleId} className="text-body font-semibold">

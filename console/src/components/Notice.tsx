@@ -13,10 +13,10 @@ export function Notice({ tone, action, children }: NoticeProps) {
   return (
     <div
       role={tone === 'urgent' ? 'alert' : 'status'}
-      className={`flex items-center gap-3 rounded-xl px-3.5 py-2.5 ${TONE_CLASSES[tone]}`}
+      className={`flex flex-wrap items-center gap-x-3 gap-y-2 rounded-xl px-3.5 py-2.5 ${TONE_CLASSES[tone]}`}
     >
       <Icon size={18} className="shrink-0" />
-      <p className="min-w-0 flex-1 text-foreground">{children}</p>
+      <p className="min-w-0 flex-1 basis-32 text-foreground">{children}</p>
       {action}
     </div>
   );

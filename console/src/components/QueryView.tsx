@@ -21,12 +21,40 @@ export function Skeleton() {
   );
 }
 
-interface QueryViewProps<Data> {
+interface QueryProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'dataUpdatedAt'> & {
     refetch: () => unknown;
   };
   /** What is being loaded, such as "the worklist". */
   subject: string;
+}
+
+function RetryButton<Data>({ query }: Pick<QueryProps<Data>, 'query'>) {
+  return (
+    <Button size="small" isBusy={query.isFetching} onClick={() => query.refetch()}>
+      Try again
+    </Button>
+  );
+}
+
+/** Stands in for a query that has no data yet: a skeleton, or the failure with a retry. */
+export function QueryPlaceholder<Data>({ query, subject }: QueryProps<Data>) {
+  if (!query.error) return <Skeleton />;
+  return (
+    <div role="alert" className="m-auto">
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={`Could not load ${subject}`}
+        action={<RetryButton query={query} />}
+      >
+        {getErrorMessage(query.error)}
+      </EmptyState>
+    </div>
+  );
+}
+
+interface QueryViewProps<Data> extends QueryProps<Data> {
   /** Replaces the content when the data is an empty array. */
   empty?: ReactNode;
   children: (data: Data) => ReactNode;
@@ -35,32 +63,12 @@ interface QueryViewProps<Data> {
 /** Renders a query's loading, failed, empty and loaded states. Outdated data is marked as such. */
 export function QueryView<Data>({ query, subject, empty, children }: QueryViewProps<Data>) {
   const { data, error } = query;
-  const retryButton = (
-    <Button size="small" isBusy={query.isFetching} onClick={() => query.refetch()}>
-      Try again
-    </Button>
-  );
-
-  if (data === undefined) {
-    if (!error) return <Skeleton />;
-    return (
-      <div role="alert" className="m-auto">
-        <EmptyState
-          icon={CloudOff}
-          tone="warning"
-          title={`Could not load ${subject}`}
-          action={retryButton}
-        >
-          {getErrorMessage(error)}
-        </EmptyState>
-      </div>
-    );
-  }
+  if (data === undefined) return <QueryPlaceholder query={query} subject={subject} />;
   return (
     <>
       {error && (
-        <div className="p-2">
-          <Notice tone="warning" action={retryButton}>
+        <div className="[.surface>&]:p-2">
+          <Notice tone="warning" action={<RetryButton query={query} />}>
             Could not update {subject}. Last updated: {formatInstant(query.dataUpdatedAt)}.
           </Notice>
         </div>

@@ -5,6 +5,7 @@ import { QueryView } from './QueryView';
 
 export interface Column<Row> {
   header: string;
+  unit?: string;
   /** A nullish result is shown as a dash. */
   renderCell: (row: Row) => ReactNode;
   isNumeric?: boolean;
@@ -17,7 +18,7 @@ interface TableProps<Row> {
   /** The first column holds the row headers. */
   columns: Column<Row>[];
   rows: readonly Row[];
-  getRowKey: (row: Row) => string;
+  getRowKey: (row: Row, index: number) => string;
   getRowClassName?: (row: Row) => string;
 }
 
@@ -36,13 +37,14 @@ export function Table<Row>({ label, columns, rows, getRowKey, getRowClassName }:
                 <span className={column.isHeaderHidden ? 'sr-only' : undefined}>
                   {column.header}
                 </span>
+                {column.unit && <span className="block font-normal">{column.unit}</span>}
               </th>
             ))}
           </tr>
         </thead>
         <tbody>
-          {rows.map((row) => (
-            <tr key={getRowKey(row)} className={getRowClassName?.(row)}>
+          {rows.map((row, rowIndex) => (
+            <tr key={getRowKey(row, rowIndex)} className={getRowClassName?.(row)}>
               {columns.map((column, index) => {
                 const Cell = index === 0 ? 'th' : 'td';
                 return (
@@ -92,13 +94,15 @@ export function PagedTable<Row extends { id: string }>({
   columns,
 }: PagedTableProps<Row>) {
   return (
-    <QueryView query={query} subject={`the ${label.toLowerCase()}`} empty={empty}>
-      {(rows) => (
-        <>
-          <Table label={label} columns={columns} rows={rows} getRowKey={({ id }) => id} />
-          <LoadMoreButton query={query}>Show older</LoadMoreButton>
-        </>
-      )}
-    </QueryView>
+    <div className="surface">
+      <QueryView query={query} subject={`the ${label.toLowerCase()}`} empty={empty}>
+        {(rows) => (
+          <>
+            <Table label={label} columns={columns} rows={rows} getRowKey={({ id }) => id} />
+            <LoadMoreButton query={query}>Show older</LoadMoreButton>
+          </>
+        )}
+      </QueryView>
+    </div>
   );
 }

@@ -11,20 +11,27 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { getErrorMessage, RequestError } from '../api/httpClient';
+import { requestConfirmation, type Confirmation } from '../components/Confirmation';
+import { showToast } from '../components/Toasts';
 import { formatter } from '../lib/format';
 import { setFormDirty } from './unsavedChanges';
 import { useDraftRecovery } from './useDraftRecovery';
 
 const errorMap = createErrorMap(formatter);
 
-/** Thrown by `save` to leave the form as it is, without an error message. */
-export class SubmitCancelledError extends Error {}
+class SubmitCancelledError extends Error {}
+
+/** For use in `save`. Declining stops the save and leaves the form as it is, without an error. */
+export async function requireConfirmation(confirmation: Confirmation): Promise<void> {
+  if (!(await requestConfirmation(confirmation))) throw new SubmitCancelledError();
+}
 
 export interface SubmitFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<Input>;
   /** `submitterName` is the `name` of the submit button that was pressed. */
   save: (values: Output, submitterName: string | undefined) => Promise<unknown>;
+  successMessage?: string;
   onSaved?: (values: Output) => void;
   /** Identifies the input to restore after an involuntary sign-out. */
   draftKey?: string;
@@ -59,6 +66,7 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   save,
+  successMessage,
   onSaved,
   draftKey,
   isDisposable,
@@ -87,6 +95,7 @@ export function useSubmitForm<Input extends FieldValues, Output>({
       return;
     }
     setFormDirty(formId, false);
+    if (successMessage) showToast(successMessage);
     onSaved?.(values);
   }
 

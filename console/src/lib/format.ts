@@ -4,9 +4,25 @@ import { getNowMs } from './clock';
 
 export const formatter = createFormatter('en');
 
-/** Formats an instant in this computer's time zone. Measurements use the patient's clock instead. */
+/** Writes an instant in this computer's time zone. Measurements use the patient's clock instead. */
+export function toLocalDateTime(instant: string | number): string {
+  return dayjs(instant).format();
+}
+
+function getToday(): string {
+  return getLocalDay(toLocalDateTime(getNowMs()));
+}
+
 export function formatInstant(instant: string | number): string {
-  return formatter.formatDateTime(dayjs(instant).format(), getLocalDay(dayjs(getNowMs()).format()));
+  return formatter.formatDateTime(toLocalDateTime(instant), getToday());
+}
+
+export function formatInstantDay(instant: string): string {
+  return formatter.formatDay(toLocalDateTime(instant), getToday());
+}
+
+export function formatInstantTime(instant: string): string {
+  return formatter.formatTime(toLocalDateTime(instant));
 }
 
 export function formatCount(count: number, singularNoun: string): string {

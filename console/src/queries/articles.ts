@@ -15,7 +15,7 @@ export async function saveArticle(articleId: string | undefined, input: ArticleI
     ? api.put<Article>(`/articles/${articleId}`, input)
     : api.post<Article>('/articles', input);
   const article = await refreshAfterWrite(write, 'articles');
-  // The editor takes its initial text from this list, so it must never hold the older version.
+  // The editor looks the saved article up in this list, even when the refetch fails.
   queryClient.setQueryData<Article[]>(
     QUERY_KEY,
     (articles) => articles && [article, ...articles.filter(({ id }) => id !== article.id)]

@@ -7,7 +7,7 @@ import { useSessionStore } from '../session/sessionStore';
 export const POLL_INTERVAL_SECONDS = 30;
 
 /** The first element of a query key. For a patient's resource, the second is the patient's id. */
-export type QueryResource = Resource | 'records' | 'clinic' | 'staff';
+export type QueryResource = Resource | 'clinic' | 'staff';
 
 /** Options for data that never changes once read, such as a photo. */
 export const IMMUTABLE_QUERY_OPTIONS = {
@@ -71,7 +71,7 @@ export function refreshAllQueries(): Promise<void> {
 
 /** Refetches a changed resource and the clinic-wide lists that are derived from it. */
 export async function refreshResource(resource: QueryResource, patientId?: string): Promise<void> {
-  const queryKeys: QueryKey[] = patientId ? [[resource, patientId], ['overviews']] : [[resource]];
+  const queryKeys: QueryKey[] = [patientId ? [resource, patientId] : [resource], ['overviews']];
   if (resource === 'messages') queryKeys.push(['inbox']);
   await Promise.all(queryKeys.map(refetchQueries));
 }

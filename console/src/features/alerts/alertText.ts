@@ -15,3 +15,7 @@ export function describeOutcome({ resolution, retracted, urgent }: Alert): strin
   if (urgent && resolution === 'back_in_range') return 'A later bag was clear';
   return formatter.translate(`resolution.${resolution}`);
 }
+
+export function describeAcknowledgement({ acknowledgedAt }: Alert): string {
+  return acknowledgedAt ? 'Seen by the patient' : 'Not acknowledged by the patient';
+}
