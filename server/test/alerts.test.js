@@ -275,13 +275,13 @@ describe('an urgent alert', () => {
     expect(await listActiveAlerts(clinic.staff)).toHaveLength(1);
   });
 
-  test('is not retracted when only the time of its record is edited', async () => {
+  test('follows an edit of the time of its record, and is not retracted', async () => {
     await saveExchange({ startedAt: getTime('12:00') });
     await editRecord(patient, 'exchanges', await saveExchange({ effluent: 'cloudy' }), {
       startedAt: getTime('07:00'),
     });
     expect(await listActiveAlerts(patient)).toMatchObject([
-      { state: 'resolved', retracted: false },
+      { state: 'resolved', retracted: false, measuredAt: getTime('07:00') },
     ]);
   });
 });

@@ -84,6 +84,12 @@ describe('an invite', () => {
     expect((await redeemInvite(invite)).status).toBe(200);
   });
 
+  test('answers already_linked when the request that used it is repeated', async () => {
+    const invite = await createInvite();
+    await redeemInvite(invite);
+    expect((await redeemInvite(invite)).code).toBe('already_linked');
+  });
+
   test('is hidden from staff', async () => {
     await createInvite();
     expect(await clinic.staff.listItems(`/family/links?patientId=${patient.id}`)).toEqual([]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { formatOffsetDateTime } from '@cleartide/core';
 import { CLINIC_PHONE } from '../../test/support/accounts';
 import { advanceJobs } from '../../test/support/advanceJobs';
 import { buildExchange, buildVitals, createMiddayClock } from '../../test/support/inputs';
@@ -124,10 +125,10 @@ describe('any other alert', () => {
 });
 
 describe('a negative daily UF', () => {
-  async function uploadLastNight() {
+  async function uploadSession(hoursAgo) {
     const machineSerial = 'HC-100';
     await staff.put(`/patients/${patient.id}/machine`, { machineSerial });
-    const session = { startedAt: clock.getTimeHoursAgo(15), fillMl: 10_000, drainMl: 9500 };
+    const session = { startedAt: clock.getTimeHoursAgo(hoursAgo), fillMl: 10_000, drainMl: 9500 };
     await clinic.machine.post('/ingest/sessions', { machineSerial, ...session });
   }
 
@@ -144,18 +145,25 @@ describe('a negative daily UF', () => {
   test('is sent once, however often the total changes', async () => {
     await saveExchange({ drainMl: 1900 }, 24);
     await takeMailsAfter(2);
-    await uploadLastNight();
+    await uploadSession(15);
     expect(await takeRecipientsAfter(60)).toEqual([]);
   });
 
-  test("is sent when the night's session completes a day whose notice was withheld", async () => {
-    await saveExchange({ drainMl: 1900 }, 24);
-    // Yesterday this job would have run, found a part-day total and sent nothing.
-    await server.pool.query(
-      'SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs'
-    );
-    await uploadLastNight();
+  test("is sent when a machine session is added to today's manual total", async () => {
+    await saveExchange({ drainMl: 1900 });
+    await takeMailsAfter(2);
+    await uploadSession(11);
     expect(await takeRecipientsAfter(2)).toEqual(['patient', 'relative']);
+  });
+
+  test('is sent when the day ends with the alert still open', async () => {
+    await patient.patch('/profile', { timeZone: 'Etc/GMT+12' });
+    await saveExchange({ drainMl: 1900, startedAt: formatOffsetDateTime(Date.now(), -11 * 60) });
+    expect(await takeRecipientsAfter(2)).toEqual([]);
+    // The server's clock cannot be moved, but at UTC+14 that day is always over.
+    await patient.patch('/profile', { timeZone: 'Pacific/Kiritimati' });
+    expect(await takeRecipientsAfter(30)).toEqual([]);
+    expect(await takeRecipientsAfter(25 * 60)).toEqual(['patient', 'relative']);
   });
 });
 

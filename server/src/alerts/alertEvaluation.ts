@@ -13,7 +13,13 @@ import {
 import { queueAlertNotices } from '../notices/noticeQueue';
 import type { PatientTransaction } from '../patients/patientTransaction';
 import { selectUnresolvedAlerts } from './alertQueries';
-import { raiseAlert, resolveAlert, retractAlert, upsertAlert } from './alertWrites';
+import {
+  raiseAlert,
+  resolveAlert,
+  retractAlert,
+  updateAlertTimes,
+  upsertAlert,
+} from './alertWrites';
 import { selectDailyUfReadings, selectLatestReadings } from './readingQueries';
 
 async function applyChange({ database, patient, emit }: PatientTransaction, change: AlertChange) {
@@ -26,7 +32,7 @@ async function applyChange({ database, patient, emit }: PatientTransaction, chan
     emit('alert:new', alert);
   } else {
     const alert = await upsertAlert(database, patient.id, change.finding, resolution);
-    // A notice that was withheld for a part-day total is due once the night's session is added.
+    // A notice that was withheld for a part-day total is due once a machine session is added.
     if (alert.metric === 'dailyUf' && alert.state === 'open') {
       await queueAlertNotices(database, alert);
     }
@@ -93,6 +99,7 @@ export async function evaluateRecordChange(
       transaction.announceChange('alerts');
     }
   }
+  if (previous && (await updateAlertTimes(database, record))) transaction.announceChange('alerts');
   if ('startedAt' in record) {
     metrics.add('dailyUf');
     writtenReadings.push(

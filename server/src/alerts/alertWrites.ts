@@ -1,7 +1,9 @@
 import {
   getAlertSubject,
+  getRecordTime,
   isUrgentMetric,
   type Finding,
+  type PatientRecord,
   type Reading,
   type Resolution,
 } from '@cleartide/core';
@@ -60,12 +62,22 @@ export async function resolveAlert(database: Database, alertId: string, resoluti
   await executeStatement(database, sql, [alertId, resolution]);
 }
 
-/** Claims the notice of each alert that is open and has had none, and returns their ids. */
+/** Gives a record's alerts, resolved ones included, its corrected time. A daily total keeps its day. */
+export async function updateAlertTimes(database: Database, record: PatientRecord) {
+  const rowCount = await executeStatement(
+    database,
+    `UPDATE alerts SET written_time = $3
+      WHERE patient_id = $1 AND source_id = $2 AND metric <> 'dailyUf' AND written_time <> $3`,
+    [record.patientId, record.id, getRecordTime(record)]
+  );
+  return rowCount > 0;
+}
+
+/** Claims the notice of each alert that has had none, and returns their ids. */
 export function claimAlertNotices(database: Database, alertIds: string[]) {
   return queryIds(
     database,
-    `UPDATE alerts SET notified = true WHERE id = ANY($1) AND state = 'open' AND NOT notified
-     RETURNING id`,
+    `UPDATE alerts SET notified = true WHERE id = ANY($1) AND NOT notified RETURNING id`,
     [alertIds]
   );
 }

@@ -3,6 +3,7 @@ import { generateAccessCode } from '../access/accessCodes';
 import { selectUser } from '../account/accountQueries';
 import { applyUserPatch } from '../account/accountService';
 import { advanceThreadPosition } from '../consult/readStateQueries';
+import type { Database } from '../db/query';
 import { ApiError } from '../http/errors';
 import type { RequestInfo } from '../http/route';
 import { queueNotice } from '../notices/noticeQueue';
@@ -30,11 +31,17 @@ export async function createInvite({ database, patient, announceChange }: Patien
   return invite;
 }
 
+async function requireUnlinked(database: Database, userId: string): Promise<void> {
+  if ((await selectUser(database, userId)).familyLinkId) throw new ApiError('already_linked');
+}
+
 export async function redeemInvite(
   { context, clientAddress }: RequestInfo,
   userId: string,
   { inviteCode, relationship }: FamilyLinkInput
 ): Promise<FamilyLink> {
+  // A repeat whose first reply was lost must not be told that its code is invalid.
+  await requireUnlinked(context.pool, userId);
   const invalidInviteError = new ApiError('invalid_invite', { field: 'inviteCode' });
   const patientId = await context.rateLimits.limitGuess({ subject: userId, clientAddress }, () =>
     findInvitingPatientId(context.pool, inviteCode)
@@ -43,7 +50,7 @@ export async function redeemInvite(
 
   return runPatientTransaction(context, patientId, async ({ database, announceChange, emit }) => {
     await applyUserPatch(database, userId, { role: 'family' });
-    if ((await selectUser(database, userId)).familyLinkId) throw new ApiError('already_linked');
+    await requireUnlinked(database, userId);
     const link = await activateLink(database, inviteCode, userId, relationship);
     if (!link) throw invalidInviteError;
 

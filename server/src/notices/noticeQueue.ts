@@ -1,6 +1,14 @@
-import { MINUTE_MS, type Alert, type ConsultMessage } from '@cleartide/core';
+import {
+  addDays,
+  getLocalDay,
+  getWallClockMs,
+  MINUTE_MS,
+  type Alert,
+  type ConsultMessage,
+} from '@cleartide/core';
 import type { Database } from '../db/query';
 import { addJob, type JobOptions } from '../jobs/jobQueue';
+import { formatInZone } from '../patients/timeZones';
 import { NOTICE_RULES, type NoticeKind } from './noticeKinds';
 import { selectRecipients } from './recipientQueries';
 
@@ -67,6 +75,14 @@ export async function queueAlertNotices(database: Database, alert: Alert): Promi
     };
     await addNoticeJob(database, 'checkOpenAlerts', [alert.id], options);
   }
+}
+
+/** Checks a withheld part-day total again when its day is over in the patient's `timeZone`. */
+export function queueEndOfDayCheck(database: Database, alert: Alert, timeZone: string) {
+  const wallClockMs = getWallClockMs(formatInZone(timeZone, Date.now()));
+  const dayEndMs = getWallClockMs(addDays(getLocalDay(alert.measuredAt), 1));
+  const options = { delayMs: dayEndMs - wallClockMs, key: `endOfDay:${alert.id}` };
+  return addNoticeJob(database, 'checkOpenAlerts', [alert.id], options);
 }
 
 export function queueUnreadMessageCheck(database: Database, { channelId, id }: ConsultMessage) {

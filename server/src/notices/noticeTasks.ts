@@ -10,7 +10,7 @@ import { selectProfile } from '../patients/patientQueries';
 import { runPatientTransaction, type PatientTransaction } from '../patients/patientTransaction';
 import { getTodayInZone } from '../patients/timeZones';
 import { selectRecordPage } from '../records/recordQueries';
-import { queueNotice, type NoticeTaskPayloads } from './noticeQueue';
+import { queueEndOfDayCheck, queueNotice, type NoticeTaskPayloads } from './noticeQueue';
 import { selectRecipients } from './recipientQueries';
 
 /** The first manual exchange of a day often retains fluid, which the later ones remove. */
@@ -64,7 +64,12 @@ export function createNoticeTasks(context: ServerContext): TaskList {
         const { database, patient } = transaction;
         const dueIds: string[] = [];
         for (const alert of await selectAlertsByIds(database, alertIds)) {
-          if (!(await isPartDayManualUf(transaction, alert))) dueIds.push(alert.id);
+          if (alert.state !== 'open') continue;
+          if (await isPartDayManualUf(transaction, alert)) {
+            await queueEndOfDayCheck(database, alert, patient.timeZone);
+          } else {
+            dueIds.push(alert.id);
+          }
         }
         const [claimedId] = await claimAlertNotices(database, dueIds);
         if (claimedId) await queueNotice(database, 'alert', patient.id, claimedId);
