@@ -8,6 +8,7 @@ export * from './clinical/bags';
 export * from './clinical/buildRecord';
 export * from './clinical/labs';
 export * from './clinical/plan';
+export * from './clinical/releaseForms';
 export * from './clinical/summary';
 export * from './clinical/trends';
 export * from './clinical/ultrafiltration';

@@ -47,7 +47,7 @@ export const alertQuerySchema = pageQuerySchema.extend({
     .stringbool()
     .optional()
     .describe(
-      'Only unresolved alerts, plus urgent ones not yet acknowledged (for staff, not yet reviewed).'
+      'Only unresolved alerts, plus urgent ones neither acknowledged nor retracted (for staff, not yet reviewed).'
     ),
 });
 

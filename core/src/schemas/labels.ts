@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findReleaseFormInName } from '../clinical/releaseForms';
 import type { Medication } from './care';
 import { dateSchema } from './dates';
 import { createOptionalTextSchema, createRequiredTextSchema } from './primitives';
@@ -42,9 +43,16 @@ export const labelQuerySchema = z.object({
 export type DrugLabel = z.output<typeof drugLabelSchema>;
 export type LabelQuery = z.output<typeof labelQuerySchema>;
 
-/** Returns the look-up for a medication. The app and the console's preview both use it. */
-export function getLabelQuery(
-  medication: Pick<Medication, 'name' | 'genericName' | 'route'>
-): LabelQuery {
-  return { name: medication.genericName || medication.name, route: medication.route };
+/**
+ * Returns the look-up for a medication. The app and the console's preview both use it. A release
+ * form in the name alone ("Procardia XL") is added to the generic name, since it has its own label.
+ */
+export function getLabelQuery({
+  name,
+  genericName,
+  route,
+}: Pick<Medication, 'name' | 'genericName' | 'route'>): LabelQuery {
+  if (!genericName) return { name, route };
+  const missingForm = !findReleaseFormInName(genericName) && findReleaseFormInName(name);
+  return { name: missingForm ? `${genericName} ${missingForm} release` : genericName, route };
 }
