@@ -9,6 +9,8 @@ import { insertExchanges, readCsvRows, readPdfPages } from './support/downloads'
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 const TEN_YEARS = { from: '2016-01-01', to: '2026-04-30' };
 const DAY_ROW_PATTERN = /^(\d+ \w+ \d{4}) (?:Clear |Cloudy )?\d+ \d+ \d+ ([+−]?\d+)/;
+/** Parsing ten years of pages and rows is slow inside Jest. */
+const READ_BACK_TIMEOUT_MS = 180_000;
 
 let server, clinic;
 
@@ -63,7 +65,7 @@ describe.each([
     dailyTotals = await listAll('/uf/daily');
     pdfLines = (await readPdfPages(await patient.get(getReportPath('pdf', range)))).flat();
     csvRows = readCsvRows(await patient.get(getReportPath('csv', range)));
-  });
+  }, READ_BACK_TIMEOUT_MS);
 
   test('the PDF has the same daily UF', () => {
     const pdfTotals = pdfLines

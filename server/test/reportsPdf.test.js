@@ -153,7 +153,7 @@ describe.each([
 
   test('prints notes in every script', async () => {
     const notes =
-      '¿Está turbio? ¡Mañana! ÁÉÍÓÚü didn’t 5 µg −200 mL 38 °C ≥ 引流较慢，腹痛。Łukasz 😀';
+      '¿Está turbio? ¡Mañana! ÁÉÍÓÚü didn’t 5 µg −200 mL 38 °C ≥ 引流较慢，腹痛。Łukasz 😀 ✔';
     await saveExchange({ notes });
     expect(await downloadText()).toContain(normalizeText(notes));
   });

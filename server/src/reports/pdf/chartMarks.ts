@@ -4,12 +4,12 @@ import type { PdfDocument } from './text';
 import { COLORS } from './theme';
 
 const MAX_BAR_WIDTH = 22;
-/** With less than this width for a day, bars touch and lines are thinner. */
+/** With less than this width for a day, bars touch. */
 const DENSE_DAY_WIDTH = 2;
-
-function getDayWidth({ x }: Scales): number {
-  return x(DAY_MS) - x(0);
-}
+/** With more readings than this, dots would overlap, so dots and lines are thinner. */
+const DENSE_POINT_COUNT = 200;
+/** Not zero, because a viewer that draws on an HTML canvas drops a line without length. */
+const DOT_LENGTH = 0.01;
 
 /** Draws one bar from zero for each day that has a total. */
 export function drawBars(
@@ -18,7 +18,7 @@ export function drawBars(
   points: TrendPoint[],
   color: string
 ) {
-  const dayWidth = getDayWidth(scales);
+  const dayWidth = scales.x(DAY_MS) - scales.x(0);
   const barWidth = dayWidth < DENSE_DAY_WIDTH ? dayWidth : Math.min(dayWidth * 0.7, MAX_BAR_WIDTH);
   const zeroY = scales.y(0);
 
@@ -54,7 +54,7 @@ export function drawLine(
   color: string
 ) {
   if (points.length === 0) return;
-  const isDense = getDayWidth(scales) < DENSE_DAY_WIDTH;
+  const isDense = points.length > DENSE_POINT_COUNT;
   const dots = points.map(({ time, value }) => ({
     dayMs: Date.parse(getLocalDay(time)),
     x: scales.x(getWallClockMs(time)),
@@ -71,8 +71,8 @@ export function drawLine(
   }
   document.stroke();
 
-  // A zero-length line with round caps is a dot, at a fraction of the cost of a circle's curves.
+  // A short line with round caps is a dot, at a fraction of the cost of a circle's curves.
   document.lineWidth(isDense ? 1.3 : 3.4);
-  for (const { x, y } of dots) document.moveTo(x, y).lineTo(x, y);
+  for (const { x, y } of dots) document.moveTo(x, y).lineTo(x + DOT_LENGTH, y);
   document.stroke().restore();
 }

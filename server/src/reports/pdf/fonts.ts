@@ -31,7 +31,8 @@ const loadEmojiFont = createFontLoader('noto-emoji/400Regular/NotoEmoji_400Regul
 
 /** Latin, Greek and Cyrillic letters, punctuation, superscripts, currency signs and the minus. */
 const LATIN_PATTERN = String.raw`[\u0020-\u052f\u1e00-\u20bf\u2212]`;
-const EMOJI_PATTERN = String.raw`\p{Emoji}\ufe0f\u20e3?|\p{Emoji_Presentation}`;
+/** Includes symbols such as ✔ and ❤, which some keyboards send without a variation selector. */
+const EMOJI_PATTERN = String.raw`\p{Emoji}\ufe0f\u20e3?|\p{Emoji_Presentation}|(?=\p{Emoji})[\u2600-\u27bf]`;
 const RUN_PATTERN = new RegExp(
   [
     String.raw`(?<emoji>(?:(?:${EMOJI_PATTERN})\u200d?)+)`,
