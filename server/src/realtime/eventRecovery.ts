@@ -1,17 +1,23 @@
 import type { Resource } from '@cleartide/core';
+import type { Pool } from 'pg';
+import { isDatabaseUnavailable } from '../db/connectionErrors';
+import { createRetryTimer } from '../retryTimer';
 
-const RETRY_INTERVAL_MS = 500;
+const RETRY_DELAY_MS = 500;
 
-const RESOURCES: Resource[] = [
-  'alerts',
-  'messages',
-  'profile',
-  'careRecords',
-  'family',
-  'articles',
-];
+const RESOURCES = Object.keys({
+  alerts: true,
+  records: true,
+  messages: true,
+  profile: true,
+  careRecords: true,
+  family: true,
+  articles: true,
+} satisfies Record<Resource, true>) as Resource[];
 
 interface EventRecoveryOptions {
+  /** A connection lost by any of these starts a recovery. */
+  pools: Pool[];
   /** Rejects while events cannot travel between processes. */
   confirmListening: () => Promise<void>;
   /** Tells every client of every process to read `resource` again. */
@@ -23,23 +29,19 @@ interface EventRecoveryOptions {
  * reply to COMMIT is lost, or while a LISTEN connection is down. Clients stay connected in all
  * three cases, so they are told to read everything again once the database is back.
  */
-export function createEventRecovery({ confirmListening, announceChange }: EventRecoveryOptions) {
-  let timer: NodeJS.Timeout | undefined;
-  let isStopped = false;
-
-  async function runRecovery(): Promise<void> {
-    timer = undefined;
-    await confirmListening().then(() => RESOURCES.forEach(announceChange), scheduleRecovery);
+export function createEventRecovery({
+  pools,
+  confirmListening,
+  announceChange,
+}: EventRecoveryOptions) {
+  const recovery = createRetryTimer({
+    delayMs: RETRY_DELAY_MS,
+    checkReady: confirmListening,
+    onReady: () => RESOURCES.forEach(announceChange),
+  });
+  for (const pool of pools) {
+    pool.on('release', (error) => error && isDatabaseUnavailable(error) && recovery.schedule());
+    pool.on('connect', (connection) => connection.on('error', recovery.schedule));
   }
-
-  function scheduleRecovery(): void {
-    if (!isStopped) timer ??= setTimeout(runRecovery, RETRY_INTERVAL_MS);
-  }
-
-  function stopRecovery(): void {
-    isStopped = true;
-    clearTimeout(timer);
-  }
-
-  return { runRecovery, scheduleRecovery, stopRecovery };
+  return recovery;
 }

@@ -3,7 +3,6 @@ import type { ClientEvents, ServerEventPayloads, ServerEvents } from '@cleartide
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { ServerDependencies } from '../context';
-import { isDatabaseUnavailable } from '../db/connectionErrors';
 import { createAdapterPool } from './adapterPool';
 import { createEventRecovery } from './eventRecovery';
 
@@ -28,17 +27,14 @@ export type SocketServer = Server<
 /** Creates the Socket.IO server, which reaches the other server processes through PostgreSQL. */
 export async function createSocketServer({ settings, logger, pool }: ServerDependencies) {
   const adapterPool = createAdapterPool(settings.databaseUrl);
-  // The adapter takes this connection once it is idle, and so listens without delay.
+  // With an idle connection at hand, the adapter has sent LISTEN by the setImmediate below.
   await adapterPool.pool.query('SELECT 1');
 
-  const { runRecovery, scheduleRecovery, stopRecovery } = createEventRecovery({
+  const recovery = createEventRecovery({
+    pools: [pool, adapterPool.pool],
     confirmListening: adapterPool.confirmListening,
     announceChange: (resource) => io.emit('resource:changed', { resource, patientId: null }),
   });
-  for (const observedPool of [pool, adapterPool.pool]) {
-    observedPool.on('release', (error) => isDatabaseUnavailable(error) && scheduleRecovery());
-    observedPool.on('connect', (connection) => connection.on('error', scheduleRecovery));
-  }
 
   const io: SocketServer = new Server({
     serveClient: false,
@@ -47,16 +43,16 @@ export async function createSocketServer({ settings, logger, pool }: ServerDepen
     adapter: createAdapter(adapterPool.pool, {
       errorHandler(error) {
         logger.warn({ error }, 'socket adapter failed');
-        scheduleRecovery();
+        recovery.schedule();
       },
     }),
   });
   await setImmediate();
   // This process may be replacing one that died with events unpublished.
-  await runRecovery();
+  await recovery.runNow();
 
   async function closeAdapter() {
-    stopRecovery();
+    recovery.stop();
     await adapterPool.close();
   }
   return { io, closeAdapter, isAdapterBusy: () => adapterPool.pool.waitingCount > 0 };
