@@ -37,9 +37,15 @@ function readBody(route: Route, { body, params, readUpload }: RawRequest): unkno
   return typeof body === 'object' && !Array.isArray(body) ? { ...body, ...params } : body;
 }
 
+/** Such a request has no session to count against. */
+function isAnonymousWrite({ action, method }: Route): boolean {
+  return method !== 'GET' && (action === 'public' || action === 'ingest');
+}
+
 /** Authorizes, validates, audits and handles one request. */
 export async function executeRoute(route: Route, request: RawRequest): Promise<unknown> {
   const { context, formatter, clientAddress, credentials } = request;
+  if (isAnonymousWrite(route)) await context.rateLimits.countRequest(clientAddress);
   const grant = await authorizeRequest(context, route.action, credentials, () =>
     findRequestedPatientId(route, request)
   );

@@ -5,6 +5,7 @@ import express, { type ErrorRequestHandler, type RequestHandler, type Response }
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
+import { normalizeClientAddress } from './clientAddress';
 import { createConsoleRouter } from './consoleRouter';
 import { classifyError } from './errorClassification';
 import { ApiError } from './errors';
@@ -42,7 +43,7 @@ function createRouteHandler(context: ServerContext, route: Route): RequestHandle
     const reply = await executeRoute(route, {
       context,
       formatter: getRequestFormatter(request.headers['accept-language']),
-      clientAddress: request.ip ?? '',
+      clientAddress: normalizeClientAddress(request.ip),
       credentials: { token: /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] },
       params: request.params,
       query: request.query,

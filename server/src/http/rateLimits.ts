@@ -15,7 +15,7 @@ const HOURLY_LIMITS = {
   reportsByUser: 200,
 };
 
-/** A flood guard for every authenticated request, counted in each process's memory. */
+/** A flood guard, counted in each process's memory. */
 const REQUESTS_PER_MINUTE = 12_000;
 
 export type RateLimitName = keyof typeof HOURLY_LIMITS;
@@ -50,7 +50,7 @@ export function createRateLimits(pool: Pool) {
     ])
   ) as Record<RateLimitName, RateLimiterPostgres>;
 
-  /** Counts one request of a session or an ingest key, and throws 429 past the limit. */
+  /** Counts one request of a session, an ingest key or an IP address, and throws 429 past the limit. */
   async function countRequest(key: string): Promise<void> {
     await requestLimiter.consume(key).catch(throwRefusal);
   }
