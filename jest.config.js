@@ -7,6 +7,6 @@ export default {
     '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false }],
   },
   testTimeout: 60_000,
-  // Each server under test opens up to 13 connections, and PostgreSQL allows 100 by default.
+  // One test file opens up to 30 connections, and PostgreSQL allows 100 by default.
   maxWorkers: 3,
 };
