@@ -1,5 +1,5 @@
+import { removeReleaseForm } from '@cleartide/core';
 import { isRouteWord } from './administrationRoutes';
-import { removeReleaseForm } from './releaseForms';
 import {
   INGREDIENT_SYNONYMS,
   NEUTRAL_WORDS,

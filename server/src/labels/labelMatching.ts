@@ -1,9 +1,8 @@
-import type { DrugLabel, LabelQuery } from '@cleartide/core';
+import { findReleaseFormInName, type DrugLabel, type LabelQuery } from '@cleartide/core';
 import type { Database } from '../db/query';
 import { findPrescribedRoutes } from './administrationRoutes';
 import { getFirstWord, getLookupKey, parseIngredients, startsWithWords } from './ingredients';
 import { selectLabelRows, type LabelRow } from './labelQueries';
-import { findReleaseFormInName } from './releaseForms';
 import { MULTI_ROUTE_DRUGS } from './vocabulary';
 
 /**

@@ -1,8 +1,7 @@
-import type { DrugLabel } from '@cleartide/core';
+import type { DrugLabel, ReleaseForm } from '@cleartide/core';
 import type { PoolClient } from 'pg';
 import { executeStatement, queryRow, queryRows, type Database } from '../db/query';
 import { getLookupKey } from './ingredients';
-import type { ReleaseForm } from './releaseForms';
 
 export interface Label extends Omit<DrugLabel, 'route'> {
   ingredients: string[];

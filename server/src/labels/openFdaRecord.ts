@@ -1,8 +1,13 @@
-import { dateSchema, LABEL_SECTIONS } from '@cleartide/core';
+import {
+  dateSchema,
+  findReleaseFormInName,
+  findReleaseFormInProse,
+  LABEL_SECTIONS,
+  type ReleaseForm,
+} from '@cleartide/core';
 import { z } from 'zod';
 import { getFirstWord, parseIngredients, startsWithWords } from './ingredients';
 import type { Label } from './labelQueries';
-import { findReleaseFormInName, findReleaseFormInProse, type ReleaseForm } from './releaseForms';
 import { formatSectionText, type SectionKey } from './sectionText';
 
 /** No prescription names a longer list, and it keeps a row within the size limit of its index. */

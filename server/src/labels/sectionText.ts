@@ -58,9 +58,9 @@ function splitLongParagraph(paragraph: string): string {
 /** openFDA flattens a section into one line. This restores breaks and changes no word. */
 function restoreLineBreaks(text: string): string {
   return text
-    .replace(/\s*[•●▪■◦]\s*/g, '\n• ')
+    .replace(/\s?[•●▪■◦]\s*/g, '\n• ')
     .replace(/(?<=[.)\]]) (?=\d{1,2}\.\d{1,2} [A-Z][a-z])/g, '\n\n')
-    .replace(/\s*\.{4,}\s*/g, ' … ')
+    .replace(/\.{4,}/g, ' … ')
     .replace(/.+/g, splitLongParagraph)
     .trim();
 }
