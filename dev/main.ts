@@ -37,6 +37,8 @@ try {
   await Promise.all([backend.close(), ...bundlers.map((bundler) => bundler.stop())]);
   if (failedBundler)
     throw new Error(`The ${failedBundler.name} bundler exited; see its output above.`);
+  // After a database outage, the Socket.IO adapter's reconnection timer never ends.
+  process.exit(0);
 } catch (error) {
   exitWithError('Cleartide stopped', error);
 }

@@ -21,7 +21,7 @@ export function generateExchanges(patient: SamplePatient, now: Dayjs) {
     const plan = prescriptions.findLast((record) => record.daysAgo > daysAgo)?.exchanges ?? [];
     return plan.map((planned) => {
       const { strengthPct, fillMl } = suggestBag(plan, [], planned.time) ?? planned;
-      const isRetaining = daysAgo === patient.negativeUfDaysAgo;
+      const isRetaining = daysAgo === 1 && patient.hadNegativeUfYesterday;
       const ufMl = drawNumber(isRetaining ? MEAN_RETAINED_ML : MEAN_UF_ML[strengthPct], 50, 10);
       const startedAt = getLocalTime(now, daysAgo, planned.time)
         .add(drawNumber(10, 9), 'minute')

@@ -92,7 +92,7 @@ export const OTHER_PATIENTS: SamplePatient[] = [
   {
     email: 'priya@example.org',
     profile: createProfile('Priya Raman', 'female', '1983-12-05', 'CAPD', '2025-06-02', 54),
-    negativeUfDaysAgo: 1,
+    hadNegativeUfYesterday: true,
     vitalOverrides: { 0: { weightKg: 55.1 } },
   },
   {

@@ -1,32 +1,70 @@
 import { randomUUID } from 'node:crypto';
-import type { Alert, Page, RecordKind } from '@cleartide/core';
+import {
+  buildRecord,
+  exchangeInputSchema,
+  extractReadings,
+  findViolation,
+  vitalInputSchema,
+  type Alert,
+  type Page,
+  type PatientRecord,
+  type RecordInputByKind,
+  type RecordKind,
+} from '@cleartide/core';
+import { upsertRecord } from '@cleartide/server';
 import dayjs from 'dayjs';
 import { backdateLatestWrites } from './backdate';
 import { generateExchanges, generateNights, NIGHT_DURATION_HOURS } from './dialysisHistory';
 import { generateLabPanels } from './labHistory';
 import { drawLabReportPhoto } from './labReportPhoto';
-import type { Account, PatientContext } from './seedServer';
+import type { PatientContext } from './seedServer';
 import { generateVitals } from './vitalsHistory';
+
+/** Covers all of yesterday, whose UF total can be negative. */
+const RECENT_HOUR_COUNT = 48;
 
 /** A lab has only a date, so its entry is given a time in that afternoon. */
 function getLabEntryTime(sampledOn: string): string {
   return dayjs(`${sampledOn}T16:20`).format();
 }
 
-async function postRecord(patient: Account, kind: RecordKind, updatedAt: string, fields: object) {
-  const id = randomUUID();
-  await patient.callApi('POST', `/${kind}`, { ...fields, id, updatedAt });
-  return id;
+function addVersion<Fields>(fields: Fields, updatedAt: string) {
+  return { ...fields, id: randomUUID(), updatedAt };
 }
 
-async function seedLabs({ sample, patient, now }: PatientContext): Promise<void> {
-  for (const { sampledOn, rows, hasPhoto } of generateLabPanels(sample, now)) {
-    const labIds = [];
-    for (const row of rows) {
-      labIds.push(await postRecord(patient, 'labs', getLabEntryTime(sampledOn), row));
-    }
-    if (!hasPhoto) continue;
+/**
+ * Posts every record that is recent or out of range, so that the server raises and resolves the
+ * alerts. The rest cannot affect an alert and are inserted directly, which is much faster.
+ */
+async function storeRecords<Kind extends RecordKind>(
+  { pool, now, sample, patient }: PatientContext,
+  kind: Kind,
+  inputs: RecordInputByKind[Kind][]
+): Promise<void> {
+  const alertSettings = { dryWeightKg: sample.profile.dryWeightKg, thresholds: [] };
+  const isRoutine = (record: PatientRecord) =>
+    now.diff(record.updatedAt, 'hour') > RECENT_HOUR_COUNT &&
+    !extractReadings(record).some((reading) => findViolation(reading, alertSettings));
 
+  const records = inputs.map((input) => buildRecord(kind, input, patient.id));
+  for (const record of records.filter(isRoutine)) {
+    await upsertRecord(pool, kind, record, record.updatedAt);
+  }
+  for (const record of records.filter((record) => !isRoutine(record))) {
+    await patient.callApi('POST', `/${kind}`, record);
+  }
+}
+
+async function seedLabs(context: PatientContext): Promise<void> {
+  const { sample, patient, now } = context;
+  const panels = generateLabPanels(sample, now);
+  const labs = panels
+    .flatMap(({ rows }) => rows)
+    .map((row) => addVersion(row, getLabEntryTime(row.sampledOn)));
+  await storeRecords(context, 'labs', labs);
+
+  for (const { sampledOn, rows } of panels.filter(({ hasPhoto }) => hasPhoto)) {
+    const labIds = labs.filter((lab) => lab.sampledOn === sampledOn).map(({ id }) => id);
     const photo = await drawLabReportPhoto(sample.profile.displayName, sampledOn, rows);
     const upload = new FormData();
     upload.set('file', new Blob([new Uint8Array(photo)], { type: 'image/jpeg' }));
@@ -63,13 +101,14 @@ async function seedAlertResponses(context: PatientContext): Promise<void> {
 }
 
 export async function seedRecords(context: PatientContext): Promise<void> {
-  const { sample, patient, now } = context;
-  for (const vitals of generateVitals(sample, now)) {
-    await postRecord(patient, 'vitals', vitals.takenAt, vitals);
-  }
-  for (const exchange of generateExchanges(sample, now)) {
-    await postRecord(patient, 'exchanges', exchange.startedAt, exchange);
-  }
+  const vitals = generateVitals(context.sample, context.now).map((fields) =>
+    vitalInputSchema.parse(addVersion(fields, fields.takenAt))
+  );
+  const exchanges = generateExchanges(context.sample, context.now).map((fields) =>
+    exchangeInputSchema.parse(addVersion(fields, fields.startedAt))
+  );
+  await storeRecords(context, 'vitals', vitals);
+  await storeRecords(context, 'exchanges', exchanges);
   await seedMachineNights(context);
   await seedLabs(context);
   await seedAlertResponses(context);

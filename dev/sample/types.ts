@@ -53,8 +53,7 @@ export interface SamplePatient {
   /** Keyed by the number of mornings before the latest one. */
   vitalOverrides?: Record<number, VitalValues>;
   latestExchangeOverrides?: Partial<RecordInputByKind['exchanges']>;
-  /** The day, in days ago, on which every exchange retains fluid. */
-  negativeUfDaysAgo?: number;
+  hadNegativeUfYesterday?: true;
   /** The days, in days ago, without vitals or exchanges. */
   missedDaysAgo?: number[];
   /** How many of the latest nights the machine did not upload. */

@@ -8,5 +8,6 @@ export { exitWithError } from './exitWithError';
 export { upsertLabel } from './labels/labelQueries';
 export { convertOpenFdaRecord } from './labels/openFdaRecord';
 export { createLogger } from './logger';
+export { upsertRecord } from './records/recordQueries';
 export { startServer, type RunningServer } from './server';
 export { readSettings, type Settings } from './settings';
