@@ -1,0 +1,40 @@
+import { isLabTest, isMachineSession, type PatientRecord } from '@cleartide/core';
+import { useTranslate } from '../../i18n/hooks';
+import type { SyncState } from '../../services/outbox/overlayRecords';
+import {
+  CircleAlertIcon,
+  CloudUploadIcon,
+  MonitorIcon,
+  TriangleAlertIcon,
+} from '../../theme/icons';
+import { Badge } from '../ui';
+
+export function RecordBadges({
+  record,
+  syncState,
+}: {
+  record: PatientRecord;
+  syncState: SyncState | undefined;
+}) {
+  const t = useTranslate();
+  const effluent = 'effluent' in record ? record.effluent : null;
+  return (
+    <>
+      {isMachineSession(record) && (
+        <Badge tone="accent" icon={MonitorIcon} label={t('records.machine')} />
+      )}
+      {(effluent === 'cloudy' || effluent === 'bloody') && (
+        <Badge tone="urgent" icon={TriangleAlertIcon} label={t(`effluent.${effluent}`)} />
+      )}
+      {'test' in record && !isLabTest(record.test) && (
+        <Badge tone="muted" label={t('lab.notMonitored')} />
+      )}
+      {syncState?.rejection && (
+        <Badge tone="urgent" icon={CircleAlertIcon} label={t('unsent.needsFixing')} />
+      )}
+      {syncState && !syncState.rejection && (
+        <Badge tone="warning" icon={CloudUploadIcon} label={t('unsent.pending')} />
+      )}
+    </>
+  );
+}

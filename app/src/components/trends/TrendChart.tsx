@@ -1,0 +1,155 @@
+import {
+  getDayAtOffset,
+  listDays,
+  type DayRange,
+  type Formatter,
+  type Trend,
+} from '@cleartide/core';
+import { colors } from '@cleartide/core/tokens';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
+import { Circle } from 'react-native-svg';
+import { usePatient } from '../../hooks/contexts';
+import { useFormatter, useTranslate } from '../../i18n/hooks';
+import { CHART_THEME, REFERENCE_LINE_STYLES } from '../../theme/chart';
+import { Text } from '../ui';
+import {
+  buildBarRows,
+  buildLineRows,
+  findNearestReading,
+  getValueDomain,
+  type ChartRow,
+} from './chartRows';
+
+const CHART_HEIGHT = 200;
+/** The share of the chart's width that all bars together cover. */
+const BAR_COVERAGE = 0.52;
+const MAX_DOTTED_READINGS = 35;
+
+/** One trend, or two that share a unit. Each has at least one point. */
+export type ChartTrends = [Trend, ...Trend[]];
+
+function buildChartModel(trends: ChartTrends, range: DayRange, formatter: Formatter) {
+  const [{ measure, labUnit }] = trends;
+  const convertValue = (value: number) => formatter.convertValue(measure, value, labUnit);
+  const [firstLine = [], secondLine = []] = trends.map(({ points }) =>
+    points.map(({ time, value }) => ({ time, value: convertValue(value) }))
+  );
+  const rows =
+    measure === 'dailyUf'
+      ? buildBarRows(firstLine, range)
+      : buildLineRows(firstLine, secondLine, range);
+  const referenceLines = trends
+    .flatMap((trend) => trend.referenceLines)
+    .map(({ kind, value }) => ({ y: convertValue(value), ...REFERENCE_LINE_STYLES[kind] }));
+  const values = rows
+    .flatMap(({ first, second }) => [first, second])
+    .filter((value) => value !== null);
+  return {
+    rows,
+    referenceLines,
+    yDomain: getValueDomain([...values, ...referenceLines.map(({ y }) => y)]),
+    dayLabels: new Map(listDays(range).map((day) => [day, formatter.formatShortDate(day)])),
+  };
+}
+
+export function TrendChart({
+  trends,
+  range,
+  accessibilityLabel,
+}: {
+  trends: ChartTrends;
+  range: DayRange;
+  accessibilityLabel: string;
+}) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const { today } = usePatient();
+  const [width, setWidth] = useState(0);
+  const [tappedRow, setTappedRow] = useState<ChartRow>();
+  const { rows, referenceLines, yDomain, dayLabels } = useMemo(
+    () => buildChartModel(trends, range, formatter),
+    [trends, range, formatter]
+  );
+  const [{ measure, labUnit, points }] = trends;
+  const isBarChart = measure === 'dailyUf';
+
+  /** A long line gets dots only where a reading would otherwise be invisible; bars only at zero. */
+  function renderDot({
+    x,
+    y,
+    value,
+    color,
+    dataIndex,
+    seriesKey,
+  }: LineChartDotRenderProps<ChartRow>) {
+    const neighbours = [rows[dataIndex - 1], rows[dataIndex + 1]];
+    const isIsolated = neighbours.every((row) => row?.[seriesKey as keyof ChartRow] === null);
+    const isShown = isBarChart
+      ? value === 0 && rows[dataIndex]?.time
+      : isIsolated || points.length <= MAX_DOTTED_READINGS;
+    return isShown ? <Circle cx={x} cy={y} r={isIsolated ? 4.5 : 3} fill={color} /> : null;
+  }
+
+  const stroke = isBarChart
+    ? ({ strokeWidth: (width * BAR_COVERAGE) / dayLabels.size, strokeLinecap: 'butt' } as const)
+    : { strokeWidth: 2.5 };
+  const selectedIndex = tappedRow ? rows.indexOf(tappedRow) : -1;
+  const selection = rows[selectedIndex];
+  const selectedValues = [selection?.first, selection?.second]
+    .flatMap((value) => value ?? [])
+    .map((value) => formatter.formatNumber(value));
+
+  return (
+    <View className="-mx-2 gap-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={{ height: CHART_HEIGHT }}>
+        {width > 0 && (
+          <LineChart
+            data={rows}
+            xKey="x"
+            series={[
+              { yKey: 'first', color: colors['primary-text'], ...stroke },
+              {
+                yKey: 'second',
+                color: colors[isBarChart ? 'warning-text' : 'accent-text'],
+                ...stroke,
+              },
+            ]}
+            width={width}
+            height={CHART_HEIGHT}
+            theme={CHART_THEME}
+            legend={false}
+            tooltip={false}
+            decimation={false}
+            crosshair
+            showHorizontalGridLines
+            labelMinGap={16}
+            yDomain={yDomain}
+            referenceLines={referenceLines}
+            renderDot={renderDot}
+            formatXLabel={(x) => dayLabels.get(getDayAtOffset(Number(x), 0)) ?? ''}
+            formatYLabel={(value) => formatter.formatNumber(Number(value.toFixed(2)))}
+            selectedIndex={selectedIndex}
+            interaction={{
+              mode: 'tap',
+              selectionPersistence: 'none',
+              onSelect: ({ index }) => setTappedRow(findNearestReading(rows, index)),
+            }}
+            accessibilityLabel={accessibilityLabel}
+          />
+        )}
+      </View>
+      <Text
+        variant={selection ? 'strong' : 'body'}
+        tone={selection ? 'neutral' : 'muted'}
+        aria-live="polite"
+        className="text-center"
+      >
+        {selection?.time
+          ? `${formatter.formatDateTime(selection.time, today)}: ${selectedValues.join('/')} ${formatter.getUnit(measure, labUnit)}`
+          : t('trend.tapHint')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+/** Returns the server's address, which Expo inlines when the app is bundled. */
+export function getServerUrl(): string {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled.');
+  return serverUrl.replace(/\/+$/, '');
+}

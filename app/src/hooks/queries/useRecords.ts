@@ -1,0 +1,96 @@
+import {
+  addDays,
+  collectPages,
+  TREND_DAY_COUNTS,
+  type RecordByKind,
+  type RecordKind,
+} from '@cleartide/core';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queryKeys } from '../../services/account/queryKeys';
+import type { Api } from '../../services/api';
+import { hasStatus } from '../../services/http/requestError';
+import { overlayRecords, selectRecordWrites } from '../../services/outbox/overlayRecords';
+import { useAccount, usePatient } from '../contexts';
+import { useOutbox } from '../useOutbox';
+
+type OlderPageQuery = { to: string; cursor?: string };
+
+interface RecordPage<Kind extends RecordKind> {
+  items: RecordByKind[Kind][];
+  next: OlderPageQuery | null;
+}
+
+async function fetchOlderPage<Kind extends RecordKind>(
+  api: Api,
+  kind: Kind,
+  query: OlderPageQuery
+): Promise<RecordPage<Kind>> {
+  const { items, nextCursor } = await api.listRecords(kind, query);
+  return { items, next: nextCursor ? { to: query.to, cursor: nextCursor } : null };
+}
+
+/** The first page covers the longest trend, so Home and every chart can be computed offline. */
+async function fetchFirstPage<Kind extends RecordKind>(
+  api: Api,
+  kind: Kind,
+  today: string
+): Promise<RecordPage<Kind>> {
+  const from = addDays(today, -Math.max(...TREND_DAY_COUNTS));
+  const [recentItems, older] = await Promise.all([
+    collectPages((page) => api.listRecords(kind, { ...page, from })),
+    fetchOlderPage(api, kind, { to: addDays(from, -1) }),
+  ]);
+  return { items: [...recentItems, ...older.items], next: older.next };
+}
+
+export function useRecordsQuery<Kind extends RecordKind>(kind: Kind) {
+  const { api } = useAccount();
+  const { today } = usePatient();
+  return useInfiniteQuery({
+    queryKey: queryKeys.records(kind),
+    queryFn: ({ pageParam }) =>
+      pageParam ? fetchOlderPage(api, kind, pageParam) : fetchFirstPage(api, kind, today),
+    initialPageParam: null as OlderPageQuery | null,
+    getNextPageParam: (page) => page.next,
+  });
+}
+
+/** Returns the cached records of a kind, newest first, with unsent writes laid over them. */
+export function useRecords<Kind extends RecordKind>(kind: Kind) {
+  const query = useRecordsQuery(kind);
+  const pages = query.data?.pages;
+  const writes = useOutbox((allWrites) => selectRecordWrites(allWrites, kind));
+
+  const view = useMemo(() => {
+    const serverRecords = pages?.flatMap(({ items }) => items).filter(({ deleted }) => !deleted);
+    return overlayRecords<Kind>(serverRecords ?? [], writes);
+  }, [pages, writes]);
+  return { ...view, query };
+}
+
+/** Returns one record. One that is older than the cached pages, as an old alert's can be, is fetched. */
+export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
+  const { api } = useAccount();
+  const { records, syncStates, query: listQuery } = useRecords(kind);
+  const isKnown =
+    id === undefined ||
+    syncStates.has(id) ||
+    listQuery.data?.pages.some(({ items }) => items.some((item) => item.id === id));
+  const query = useQuery({
+    queryKey: queryKeys.record(id ?? ''),
+    queryFn: () => api.getRecord(kind, id ?? ''),
+    enabled: !isKnown,
+    meta: { memoryOnly: true },
+  });
+
+  const isGone = query.data?.deleted === true || hasStatus(query.error, 404);
+  const fetched: RecordByKind[Kind] | undefined = isGone ? undefined : query.data;
+  const record = isKnown ? records.find((candidate) => candidate.id === id) : fetched;
+  return {
+    record,
+    isDeleted: !record && (isKnown || isGone),
+    syncState: syncStates.get(id ?? ''),
+    query,
+  };
+}

@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CallClinicButton } from '../../components/alerts/CallClinicButton';
+import { Composer } from '../../components/consult/Composer';
+import { MessageList } from '../../components/consult/MessageList';
+import { EmptyState, QueryBoundary, Text } from '../../components/ui';
+import {
+  useMarkMessagesRead,
+  useMessages,
+  useUnreadCount,
+  type ThreadMessage,
+} from '../../hooks/queries/useMessages';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { useTextLayout } from '../../hooks/useTextLayout';
+import { useTranslate } from '../../i18n/hooks';
+import { MessageCircleIcon } from '../../theme/icons';
+
+/** Reports the thread as read only while it is really on screen. */
+function useReadReceipt(messages: ThreadMessage[], isFocused: boolean) {
+  const markMessagesRead = useMarkMessagesRead();
+  const unreadCount = useUnreadCount();
+  const connectionStatus = useConnectionStatus();
+  const newestStoredId = messages
+    .filter(({ state }) => state === 'sent' || state === 'read')
+    .at(-1)?.id;
+
+  function sendReceipt() {
+    const isOnScreen = isFocused && AppState.currentState !== 'background';
+    if (isOnScreen && unreadCount > 0 && newestStoredId) markMessagesRead(newestStoredId);
+  }
+  const onThreadChange = useEffectEvent(sendReceipt);
+  useEffect(() => onThreadChange(), [isFocused, unreadCount, newestStoredId, connectionStatus]);
+  useOnForeground(sendReceipt);
+}
+
+export function ConsultScreen() {
+  const t = useTranslate();
+  const insets = useSafeAreaInsets();
+  const { isNarrow } = useTextLayout();
+  const isFocused = useIsFocused();
+  const { messages, query } = useMessages({ isPolling: isFocused });
+  useReadReceipt(messages, isFocused);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      style={{ flex: 1, marginBottom: insets.bottom }}
+    >
+      <View
+        className={`border-b border-hairline bg-card py-1 pl-gutter ${isNarrow ? 'pr-gutter' : 'flex-row items-center'}`}
+      >
+        <Text variant="caption" tone="muted" className={isNarrow ? 'flex-none' : 'flex-1'}>
+          {t('consult.emergencyNote')}
+        </Text>
+        <CallClinicButton variant="link" />
+      </View>
+      {messages.length > 0 ? (
+        <MessageList messages={messages} query={query} />
+      ) : (
+        <ScrollView contentContainerClassName="p-gutter">
+          <QueryBoundary query={query}>
+            <EmptyState
+              icon={MessageCircleIcon}
+              title={t('consult.empty')}
+              message={t('consult.emptyMessage')}
+            />
+          </QueryBoundary>
+        </ScrollView>
+      )}
+      <Composer />
+    </KeyboardAvoidingView>
+  );
+}

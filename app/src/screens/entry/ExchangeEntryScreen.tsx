@@ -1,0 +1,92 @@
+import {
+  createExchangeFormSchema,
+  EFFLUENTS,
+  getClockTime,
+  GLUCOSE_STRENGTHS,
+  listExchangeWarnings,
+  suggestBag,
+} from '@cleartide/core';
+import { useState } from 'react';
+import { BagField, EffluentAdvice, LiveUf } from '../../components/entry/ExchangeFields';
+import { useEditedRecord } from '../../components/entry/useEditedRecord';
+import { useEntrySubmit } from '../../components/entry/useEntrySubmit';
+import {
+  FormChoiceField,
+  FormDateTimeField,
+  FormScreen,
+  FormTextField,
+  useSchemaForm,
+} from '../../components/form';
+import { Columns } from '../../components/ui';
+import { useServices } from '../../hooks/contexts';
+import { useExchangePlan } from '../../hooks/queries/useCareRecords';
+import { useRecords } from '../../hooks/queries/useRecords';
+import { useFormatter, useTranslate } from '../../i18n/hooks';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ExchangeEntryScreen({ route }: ScreenProps<'ExchangeEntry'>) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const { clock } = useServices();
+  const { original, rejectedFields, saveRecord } = useEditedRecord('exchanges', route.params?.id);
+  const { records: sessions } = useRecords('exchanges');
+  const plan = useExchangePlan();
+  const [suggestion] = useState(() =>
+    original ? undefined : suggestBag(plan, sessions, getClockTime(clock.getNow()))
+  );
+  const bag = original ?? suggestion;
+
+  // Drain and effluent are what the patient has just observed, so they are never prefilled.
+  const form = useSchemaForm(() => createExchangeFormSchema(clock), {
+    startedAt: original?.startedAt ?? clock.getNow(),
+    strengthPct: bag?.strengthPct ?? GLUCOSE_STRENGTHS[0],
+    fillMl: String(bag?.fillMl ?? ''),
+    drainMl: String(original?.drainMl ?? ''),
+    effluent: original?.effluent ?? undefined,
+    notes: original?.notes ?? '',
+  });
+  const submission = useEntrySubmit(form, {
+    rejectedFields,
+    listWarnings: (values) => listExchangeWarnings(values, formatter),
+    save: saveRecord,
+  });
+
+  return (
+    <FormScreen
+      title={t(original ? 'records.edit.exchanges' : 'records.add.exchanges')}
+      form={form}
+      submission={submission}
+    >
+      <Columns>
+        <FormTextField
+          name="fillMl"
+          label={t('exchange.fill')}
+          unit="mL"
+          inputMode="numeric"
+          selectTextOnFocus
+          autoFocus={!bag}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('drainMl')}
+        />
+        <FormTextField
+          name="drainMl"
+          label={t('exchange.drain')}
+          unit="mL"
+          inputMode="numeric"
+          autoFocus={suggestion !== undefined}
+        />
+      </Columns>
+      <LiveUf />
+      <FormChoiceField
+        name="effluent"
+        label={t('exchange.effluentQuestion')}
+        options={EFFLUENTS.map((value) => ({ value, label: t(`effluent.${value}`) }))}
+      />
+      <EffluentAdvice />
+      <BagField hint={suggestion && t(`exchange.origin.${suggestion.origin}`)} />
+      <FormDateTimeField name="startedAt" />
+      <FormTextField name="notes" label={t('exchange.notesOptional')} multiline />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { PatientRecord } from '@cleartide/core';
+import type { Outbox } from '../../store/outboxStore';
+import { isRefusal, type ServerError } from '../http/requestError';
+import { hasLostConflict, isUserEntry, type PendingWrite } from './pendingWrite';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** Each queue is sent oldest first. They are separate so that a slow photo never delays a value. */
+const QUEUES = ['values', 'photos', 'messages'] as const;
+type Queue = (typeof QUEUES)[number];
+
+function getQueue({ entity }: PendingWrite): Queue {
+  if (entity === 'labPhoto') return 'photos';
+  return entity === 'message' ? 'messages' : 'values';
+}
+
+function listRecordIds(write: PendingWrite): string[] {
+  if (write.entity === 'record') return [write.payload.record.id];
+  return write.entity === 'labPhoto' ? write.payload.labIds : [];
+}
+
+/** A write waits for earlier writes to its record, and a photo for its labs to be created. */
+function isHeldBack(write: PendingWrite, writes: PendingWrite[]): boolean {
+  const recordIds = listRecordIds(write);
+  return writes.some((other) => {
+    if (other.entity !== 'record' || hasLostConflict(other)) return false;
+    const mustGoFirst =
+      write.entity === 'labPhoto' ? other.payload.operation === 'create' : other.id < write.id;
+    return mustGoFirst && recordIds.includes(other.payload.record.id);
+  });
+}
+
+/** Exponential with jitter, so that phones do not all return at once after an outage. */
+function getRetryDelayMs(attempts: number): number {
+  const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attempts, MAX_RETRY_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** Drains the outbox. A write leaves it only when the server has stored it or the user discards it. */
+export function startOutboxSender(
+  outbox: Outbox,
+  sendWrite: (write: PendingWrite) => Promise<void>
+) {
+  const activeQueues = new Set<Queue>();
+  const retryTimers = new Map<Queue, ReturnType<typeof setTimeout>>();
+  let isStopped = false;
+
+  function findNextWrite(queue: Queue): PendingWrite | undefined {
+    const writes = outbox.listWrites();
+    return writes.find(
+      (write) => getQueue(write) === queue && !write.rejection && !isHeldBack(write, writes)
+    );
+  }
+
+  function rejectWrite(write: PendingWrite, { reply }: ServerError): void {
+    // A refused bookmark or read mark holds nothing that the user could fix.
+    if (!isUserEntry(write)) return outbox.remove(write.id);
+    const kept = reply.current as PatientRecord | undefined;
+    outbox.replace({ ...write, rejection: { message: reply.message, fields: reply.fields, kept } });
+  }
+
+  /** Returns `false` when the write must be tried again later. */
+  async function attemptWrite(write: PendingWrite): Promise<boolean> {
+    try {
+      await sendWrite(write);
+      if (!isStopped) outbox.remove(write.id);
+      return true;
+    } catch (error) {
+      if (isStopped) return false;
+      if (isRefusal(error)) rejectWrite(write, error);
+      else outbox.replace({ ...write, attempts: write.attempts + 1 });
+      return isRefusal(error);
+    }
+  }
+
+  async function drainQueue(queue: Queue): Promise<void> {
+    if (activeQueues.has(queue)) return;
+    activeQueues.add(queue);
+    clearTimeout(retryTimers.get(queue));
+    retryTimers.delete(queue);
+
+    let write = findNextWrite(queue);
+    try {
+      while (write && !isStopped && (await attemptWrite(write))) write = findNextWrite(queue);
+    } finally {
+      activeQueues.delete(queue);
+      if (write && !isStopped) {
+        retryTimers.set(
+          queue,
+          setTimeout(() => void drainQueue(queue), getRetryDelayMs(write.attempts))
+        );
+      }
+    }
+  }
+
+  /** Sends without waiting for a retry delay to pass. */
+  function sendNow(): void {
+    for (const queue of QUEUES) void drainQueue(queue);
+  }
+
+  const unsubscribe = outbox.store.subscribe(({ writes }, previous) => {
+    const isWriteAdded = writes.length > previous.writes.length;
+    // Any other change can release a write that was held back.
+    for (const queue of QUEUES) if (isWriteAdded || !retryTimers.has(queue)) void drainQueue(queue);
+  });
+  sendNow();
+
+  return {
+    sendNow,
+    stop(): void {
+      isStopped = true;
+      unsubscribe();
+      retryTimers.forEach((timer) => clearTimeout(timer));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { exportExpoProject } from './expoExport';
+
+exportExpoProject('dev', ['--platform', 'web']);
