@@ -1,17 +1,10 @@
 import { exitWithError } from '@cleartide/server';
 import { startAppBundler, startConsoleBundler } from './backend/bundlers';
 import { getDatabaseUrl } from './backend/database';
+import { waitForStopRequest, waitForUrls } from './backend/lifecycle';
 import { LOOPBACK_HOST, readAvailablePort } from './backend/ports';
 import { startBackend } from './backend/startBackend';
 import { formatInboxMessage, formatStartSummary } from './backend/terminalOutput';
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-
-function waitForStopSignal(): Promise<undefined> {
-  return new Promise((resolve) => {
-    for (const signal of STOP_SIGNALS) process.on(signal, () => resolve(undefined));
-  });
-}
 
 try {
   const serverPort = await readAvailablePort('server');
@@ -27,11 +20,14 @@ try {
     onSeedStart: () => console.log('Adding the sample clinic. This happens once.'),
   });
 
+  console.log('Starting the console and the app.');
   const bundlers = [startConsoleBundler(), startAppBundler(appPort, backend.serverUrl)];
-  console.log(formatStartSummary(backend, appUrl));
+  void waitForUrls([`${backend.serverUrl}/console/`, `${appUrl}/status`]).then(() =>
+    console.log(formatStartSummary(backend, appUrl))
+  );
 
   const failedBundler = await Promise.race([
-    waitForStopSignal(),
+    waitForStopRequest(),
     ...bundlers.map((bundler) => bundler.exited.then(() => bundler)),
   ]);
   await Promise.all([backend.close(), ...bundlers.map((bundler) => bundler.stop())]);

@@ -20,7 +20,7 @@ export function formatStartSummary({ serverUrl, inbox, sampleClinic }: Backend, 
   return [
     '',
     'Cleartide is running. Ctrl-C stops it.',
-    formatRow('App', appUrl),
+    formatRow('App', `${appUrl} (the first load builds it, and is slow)`),
     formatRow('Console', `${serverUrl}/console/`),
     formatRow('Inbox', inbox.url),
     formatRow('API', serverUrl),

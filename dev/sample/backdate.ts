@@ -12,6 +12,7 @@ const SERVER_TIMESTAMPS = [
   ['machine_links', 'last_upload_at'],
   ['messages', 'sent_at'],
   ['messages', 'read_at'],
+  ['thread_positions', 'read_until'],
 ];
 
 /** Moves the patient's server-set timestamps that are later than the history's end to `time`. */

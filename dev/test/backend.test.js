@@ -75,6 +75,12 @@ test('a past alert carries the time of its reading', async () => {
   expect(Date.parse(alert.createdAt)).toBe(Date.parse(alert.measuredAt));
 });
 
+test("the main patient has not read her son's question or its answer", async () => {
+  const patient = await signIn('margaret@example.org');
+
+  expect(await patient.get('/messages/unread')).toEqual({ count: 2 });
+});
+
 test("the relative can open the main patient's lab report photo", async () => {
   const relative = await signIn('daniel@example.org');
   const [{ photoFileId }] = await relative.listItems('/labs');
