@@ -10,6 +10,11 @@ export default {
       sans: ['"Open Runde"', 'system-ui', 'sans-serif'],
       mono: ['ui-monospace', 'monospace'],
     },
-    extend: { borderRadius, spacing, borderColor: { DEFAULT: colors.hairline } },
+    extend: {
+      screens: { roomy: { raw: '(min-width: 900px) and (min-height: 640px)' } },
+      borderRadius,
+      spacing,
+      borderColor: { DEFAULT: colors.hairline },
+    },
   },
 } satisfies Config;

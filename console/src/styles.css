@@ -11,6 +11,7 @@
   body {
     @apply bg-page text-dense text-foreground antialiased;
     overflow-wrap: break-word;
+    text-wrap-style: pretty;
     scrollbar-color: theme('colors.outline') transparent;
   }
 

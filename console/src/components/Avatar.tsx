@@ -7,7 +7,7 @@ export function Avatar({ name, isLarge }: { name: string; isLarge?: boolean }) {
   return (
     <span
       aria-hidden
-      className={`grid shrink-0 select-none place-items-center rounded-full bg-hairline font-semibold ${isLarge ? 'size-14 text-heading' : 'size-9 text-caption'}`}
+      className={`grid shrink-0 select-none place-items-center rounded-full bg-hairline font-semibold ${isLarge ? 'size-[52px] text-heading' : 'size-9 text-caption'}`}
     >
       {getInitials(name)}
     </span>

@@ -7,6 +7,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { DialogAnnouncement } from './DialogAnnouncement';
 
 interface DialogProps {
   title: string;
@@ -53,6 +54,7 @@ export function Dialog({ title, onClose, isFullScreen, toolbar, children }: Dial
         </h2>
         {toolbar}
       </div>
+      <DialogAnnouncement />
       {children}
     </dialog>,
     document.body

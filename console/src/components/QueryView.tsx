@@ -7,14 +7,15 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-export function Skeleton() {
+export function Skeleton({ isCompact }: { isCompact?: boolean }) {
+  const barWidths = isCompact ? ['w-2/3'] : ['w-1/3', 'w-full', 'w-5/6', 'w-2/3'];
   return (
     <div
       role="status"
       aria-label="Loading"
-      className="w-full space-y-3 p-gutter motion-safe:animate-pulse"
+      className="w-full space-y-3 rounded-card bg-card p-gutter motion-safe:animate-pulse"
     >
-      {['w-1/3', 'w-full', 'w-5/6', 'w-2/3'].map((width) => (
+      {barWidths.map((width) => (
         <div key={width} className={`h-6 rounded-lg bg-raised ${width}`} />
       ))}
     </div>
@@ -27,6 +28,8 @@ interface QueryProps<Data> {
   };
   /** What is being loaded, such as "the worklist". */
   subject: string;
+  /** For one section among several: loading and failure take a single line. */
+  isCompact?: boolean;
 }
 
 function RetryButton<Data>({ query }: Pick<QueryProps<Data>, 'query'>) {
@@ -37,9 +40,16 @@ function RetryButton<Data>({ query }: Pick<QueryProps<Data>, 'query'>) {
   );
 }
 
-/** Stands in for a query that has no data yet: a skeleton, or the failure with a retry. */
-export function QueryPlaceholder<Data>({ query, subject }: QueryProps<Data>) {
-  if (!query.error) return <Skeleton />;
+/** Renders a query that has no data yet: a skeleton, or the failure with a retry. */
+export function QueryPlaceholder<Data>({ query, subject, isCompact }: QueryProps<Data>) {
+  if (!query.error) return <Skeleton isCompact={isCompact} />;
+  if (isCompact) {
+    return (
+      <Notice tone="warning" action={<RetryButton query={query} />}>
+        Could not load {subject}.
+      </Notice>
+    );
+  }
   return (
     <div role="alert" className="m-auto">
       <EmptyState
@@ -61,9 +71,10 @@ interface QueryViewProps<Data> extends QueryProps<Data> {
 }
 
 /** Renders a query's loading, failed, empty and loaded states. Outdated data is marked as such. */
-export function QueryView<Data>({ query, subject, empty, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ empty, children, ...queryProps }: QueryViewProps<Data>) {
+  const { query, subject } = queryProps;
   const { data, error } = query;
-  if (data === undefined) return <QueryPlaceholder query={query} subject={subject} />;
+  if (data === undefined) return <QueryPlaceholder {...queryProps} />;
   return (
     <>
       {error && (

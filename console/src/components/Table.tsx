@@ -28,7 +28,13 @@ function getColumnClasses<Row>({ isNumeric, className = '' }: Column<Row>): stri
 
 export function Table<Row>({ label, columns, rows, getRowKey, getRowClassName }: TableProps<Row>) {
   return (
-    <div className="relative overflow-x-auto rounded-b-card">
+    // Focusable, so that a table wider than the window can be scrolled by keyboard.
+    <div
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      className="relative overflow-x-auto rounded-card"
+    >
       <table aria-label={label} className="data-table">
         <thead>
           <tr>

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Button, type ButtonProps } from '../components/Button';
 import { Dialog, DialogActions } from '../components/Dialog';
 import { Notice } from '../components/Notice';
+import { scrollIntoView } from './fields';
 import { confirmLeaving } from './unsavedChanges';
 import type { SubmitForm } from './useSubmitForm';
 
@@ -25,7 +26,12 @@ export function Form<Input extends FieldValues, Output>({
 /** Shows a failure that belongs to no single field. */
 export function FormError<Input extends FieldValues, Output>({ form }: FormProps<Input, Output>) {
   const message = form.formState.errors.root?.message;
-  return message ? <Notice tone="urgent">{message}</Notice> : null;
+  if (!message) return null;
+  return (
+    <div ref={scrollIntoView}>
+      <Notice tone="urgent">{message}</Notice>
+    </div>
+  );
 }
 
 export function SubmitButton<Input extends FieldValues, Output>({

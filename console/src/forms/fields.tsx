@@ -22,6 +22,21 @@ export function FieldError({ id, message }: { id?: string; message: string | und
   );
 }
 
+/** A ref callback that reveals an element when it mounts. */
+export function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
+/** The error of a part that takes no focus on a failed submit, so it scrolls itself into view. */
+export function SectionError(props: ComponentProps<typeof FieldError>) {
+  if (!props.message) return null;
+  return (
+    <div ref={scrollIntoView}>
+      <FieldError {...props} />
+    </div>
+  );
+}
+
 /** Returns the props of a form control, and a function that adds its label, hint and error. */
 function useField<Input extends FieldValues, Output, Rest>({
   control,

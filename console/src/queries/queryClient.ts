@@ -1,10 +1,10 @@
 import type { Resource } from '@cleartide/core';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
-import { RequestError } from '../api/httpClient';
 import { useSessionStore } from '../session/sessionStore';
 
 /** The fallback for a socket event that never arrived. */
 export const POLL_INTERVAL_SECONDS = 30;
+const RECOVERY_INTERVAL_MS = 5000;
 
 /** The first element of a query key. For a patient's resource, the second is the patient's id. */
 export type QueryResource = Resource | 'clinic' | 'staff';
@@ -16,8 +16,11 @@ export const IMMUTABLE_QUERY_OPTIONS = {
   meta: { isImmutable: true },
 } as const;
 
-function isRefusal(error: Error): boolean {
-  return error instanceof RequestError && error.status !== undefined && error.status < 500;
+/** Data on screen that could not be updated is polled more often, so that it recovers quickly. */
+function getPollIntervalMs({ state }: Query): number {
+  return state.error && state.data !== undefined
+    ? RECOVERY_INTERVAL_MS
+    : POLL_INTERVAL_SECONDS * 1000;
 }
 
 // networkMode 'always' makes an offline request fail visibly instead of pausing.
@@ -25,9 +28,10 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      refetchInterval: POLL_INTERVAL_SECONDS * 1000,
+      refetchInterval: getPollIntervalMs,
       refetchOnReconnect: true,
-      retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
+      // React Query suspends a retry while the tab is hidden, which would hold back urgent alerts.
+      retry: false,
     },
     mutations: { networkMode: 'always' },
   },

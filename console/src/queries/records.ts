@@ -1,13 +1,14 @@
-import type {
-  DailyUf,
-  DayRange,
-  DialysisSession,
-  LabResult,
-  PatientRecords,
-  RecordByKind,
-  RecordKind,
-  ReportFormat,
-  VitalRecord,
+import {
+  MAX_PAGE_SIZE,
+  type DailyUf,
+  type DayRange,
+  type DialysisSession,
+  type LabResult,
+  type PatientRecords,
+  type RecordByKind,
+  type RecordKind,
+  type ReportFormat,
+  type VitalRecord,
 } from '@cleartide/core';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/api';
@@ -35,10 +36,13 @@ export function useRecordList<Kind extends RecordKind>(
   patientId: string,
   day?: string
 ) {
+  // Labs are shown by sample date, and a small page would often split one date's results.
+  const limit = kind === 'labs' ? MAX_PAGE_SIZE : undefined;
   return usePagedQuery<RecordByKind[Kind]>(['records', patientId], `/${kind}`, {
     patientId,
     from: day,
     to: day,
+    limit,
   });
 }
 

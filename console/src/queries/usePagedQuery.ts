@@ -17,4 +17,6 @@ export function usePagedQuery<Item>(queryKey: QueryKey, url: string, params: obj
   });
 }
 
-export type PagedQuery<Item> = ReturnType<typeof usePagedQuery<Item>>;
+export type PagedQuery<Item> = Omit<ReturnType<typeof usePagedQuery>, 'data'> & {
+  data: Item[] | undefined;
+};

@@ -7,6 +7,7 @@ import { ToastHost } from '../components/Toasts';
 import { SignInPage } from '../features/signIn/SignInPage';
 import { useUnsavedChangesGuard } from '../forms/unsavedChanges';
 import { useLiveConnection } from '../live/useLiveConnection';
+import { useWorklist } from '../queries/patients';
 import { POLL_INTERVAL_SECONDS } from '../queries/queryClient';
 import { IdleWarning } from '../session/IdleWarning';
 import { useCurrentUser } from '../session/sessionStore';
@@ -15,7 +16,10 @@ import { Sidebar } from './Sidebar';
 import { UrgentBanner, useUrgentAlerts } from './UrgentBanner';
 
 function SignedInShell() {
-  const connectionState = useLiveConnection();
+  const socketState = useLiveConnection();
+  // Urgent alerts come from the worklist, so a connected socket alone does not mean live.
+  const { errorUpdatedAt, dataUpdatedAt } = useWorklist();
+  const connectionState = errorUpdatedAt > dataUpdatedAt ? 'disconnected' : socketState;
   const urgentAlerts = useUrgentAlerts();
   const { pathname } = useLocation();
   const mainRef = useRef<HTMLElement>(null);
@@ -60,8 +64,8 @@ function SignedInShell() {
         )}
         <main
           ref={mainRef}
-          tabIndex={0}
-          className="relative flex min-h-0 flex-1 flex-col overflow-y-auto focus-visible:outline-none"
+          tabIndex={-1}
+          className="relative flex min-h-0 flex-1 flex-col overflow-y-auto focus-visible:outline-none roomy:scroll-pt-40"
         >
           <Suspense fallback={<Skeleton />}>
             <Outlet />

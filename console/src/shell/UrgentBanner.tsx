@@ -2,6 +2,7 @@ import { describeAlert, type Alert, type PatientOverview } from '@cleartide/core
 import { ArrowRight, Siren } from 'lucide-react';
 import { useEffect, useMemo, useRef } from 'react';
 import { Link } from 'react-router';
+import { announceInDialogs } from '../components/DialogAnnouncement';
 import { formatter } from '../lib/format';
 import { showDesktopNotification } from '../live/desktopNotifications';
 import { useWorklist } from '../queries/patients';
@@ -38,13 +39,15 @@ const LINK_CLASSES =
 export function UrgentBanner({ urgentAlerts }: { urgentAlerts: UrgentAlert[] }) {
   const [newest, ...others] = urgentAlerts;
   const newestRaisedMs = newest ? Date.parse(newest.alert.createdAt) : 0;
+  const newestPatientName = newest?.patient.displayName;
   const lastNotifiedMsRef = useRef(0);
 
   useEffect(() => {
     if (newestRaisedMs <= lastNotifiedMsRef.current) return;
     lastNotifiedMsRef.current = newestRaisedMs;
     showDesktopNotification(`urgent-${newestRaisedMs}`, 'An urgent alert needs review.');
-  }, [newestRaisedMs]);
+    announceInDialogs(`New urgent alert for ${newestPatientName}.`);
+  }, [newestRaisedMs, newestPatientName]);
 
   // The live region stays mounted, because screen readers announce changes to its content.
   return (

@@ -14,14 +14,14 @@ export function ActiveAlerts({ isCompact }: { isCompact?: boolean }) {
   const query = useActiveAlerts(patientId);
 
   return (
-    <QueryView query={query} subject="the open alerts">
+    <QueryView query={query} subject="the open alerts" isCompact>
       {(alerts) =>
         alerts.length > 0 && (
           <ul aria-label="Open alerts" className="surface shrink-0 divide-y overflow-hidden">
             {alerts.map((alert) => (
               <li
                 key={alert.id}
-                className={`flex items-center gap-3 px-4 py-3 ${alert.urgent ? 'bg-urgent/10' : ''}`}
+                className={`flex items-center gap-3 px-4 py-3 ${alert.urgent ? 'bg-urgent/10' : 'bg-warning/10'}`}
               >
                 {!isCompact && (
                   <IconTile

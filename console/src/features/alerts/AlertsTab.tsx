@@ -19,7 +19,7 @@ const STATE_TONES: Record<Alert['state'], Tone> = {
 };
 
 const COLUMNS: Column<Alert>[] = [
-  { header: 'Alert', renderCell: (alert) => <AlertSummary alert={alert} /> },
+  { header: 'Alert', className: 'min-w-64', renderCell: (alert) => <AlertSummary alert={alert} /> },
   { header: 'Patient’s time', renderCell: ({ measuredAt }) => <PatientTime time={measuredAt} /> },
   {
     header: 'State',

@@ -1,5 +1,4 @@
 import type { Alert } from '@cleartide/core';
-import { Check } from 'lucide-react';
 import { ActionButton } from '../../components/ActionButton';
 import { formatter } from '../../lib/format';
 import { reviewAlert } from '../../queries/alerts';
@@ -22,7 +21,7 @@ export function ReviewButton({ alert, patientName, today }: ReviewButtonProps) {
   return (
     <ActionButton
       size="small"
-      icon={Check}
+
       aria-label={`Mark reviewed: ${patientName}, ${headline}`}
       action={() => reviewAlert(alert)}
       confirmation={alert.urgent ? confirmation : undefined}

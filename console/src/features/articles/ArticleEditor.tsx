@@ -13,50 +13,40 @@ import { requireConfirmation, useSubmitForm } from '../../forms/useSubmitForm';
 import { formatInstant } from '../../lib/format';
 import { deleteArticle, saveArticle, setArticlePublished } from '../../queries/articles';
 import { ArticlePreview } from './ArticlePreview';
+import { DELETE_CONFIRMATION, OVERWRITE_CONFIRMATION, REVIEW_CONFIRMATION } from './confirmations';
 import { isAwaitingReview, PublicationButton } from './PublicationButton';
 import { RichTextField } from './RichTextField';
-
-const REVIEW_CONFIRMATION = {
-  title: 'Has your clinic reviewed this article?',
-  message: 'An AI model wrote it. Once published, patients will read it as your clinic’s advice.',
-  confirmLabel: 'Reviewed, publish it',
-};
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this article?',
-  message: 'It is removed for staff, patients and family. This cannot be undone.',
-  confirmLabel: 'Delete',
-  isDestructive: true,
-};
 
 interface ArticleEditorProps {
   articles: Article[];
   /** Absent for a new article. */
-  initialArticleId: string | undefined;
+  initialArticle: Article | undefined;
 }
 
-export function ArticleEditor({ articles, initialArticleId }: ArticleEditorProps) {
+export function ArticleEditor({ articles, initialArticle }: ArticleEditorProps) {
   const navigate = useNavigate();
   const categoryListId = useId();
   // Set by the first save, so that a retry after a failed publication creates no second article.
-  const [articleId, setArticleId] = useState(initialArticleId);
-  const article = articles.find(({ id }) => id === articleId);
+  const [baseVersion, setBaseVersion] = useState(initialArticle);
+  const article = articles.find(({ id }) => id === baseVersion?.id);
+  const hasConflict = article !== undefined && article.updatedAt !== baseVersion?.updatedAt;
   const needsReview = article !== undefined && isAwaitingReview(article);
   const categories = [...new Set(articles.map(({ category }) => category))].sort();
 
   async function saveInput(input: ArticleInput, submitterName: string | undefined) {
     const isPublishing = submitterName === 'publish';
+    if (hasConflict) await requireConfirmation(OVERWRITE_CONFIRMATION);
     if (isPublishing && needsReview) await requireConfirmation(REVIEW_CONFIRMATION);
     // "diet" joins the existing category "Diet".
     const category = categories.find(
       (name) => name !== article?.category && name.toLowerCase() === input.category.toLowerCase()
     );
-    const { id } = await saveArticle(article?.id, {
+    const savedArticle = await saveArticle(article?.id, {
       ...input,
       category: category ?? input.category,
     });
-    setArticleId(id);
-    if (isPublishing) await setArticlePublished(id, true);
+    setBaseVersion(savedArticle);
+    if (isPublishing) await setArticlePublished(savedArticle.id, true);
     showToast(isPublishing ? 'Article published.' : 'Article saved.');
   }
 
@@ -75,7 +65,7 @@ export function ArticleEditor({ articles, initialArticleId }: ArticleEditorProps
     },
     save: saveInput,
     onSaved: () => navigate('/articles'),
-    draftKey: `article/${initialArticleId ?? 'new'}`,
+    draftKey: `article/${initialArticle?.id ?? 'new'}`,
   });
 
   const actions = (
@@ -113,7 +103,7 @@ export function ArticleEditor({ articles, initialArticleId }: ArticleEditorProps
   return (
     <form noValidate onSubmit={form.submit}>
       <Page
-        title={initialArticleId ? 'Edit article' : 'New article'}
+        title={initialArticle ? 'Edit article' : 'New article'}
         description={
           article?.publishedAt
             ? `Published · ${formatInstant(article.publishedAt)}`
@@ -122,6 +112,9 @@ export function ArticleEditor({ articles, initialArticleId }: ArticleEditorProps
         actions={actions}
       >
         <FormError form={form} />
+        {hasConflict && (
+          <Notice tone="warning">Someone else has saved this article since you opened it.</Notice>
+        )}
         {needsReview && (
           <Notice tone="warning">
             Model-written and awaiting your clinic’s review. Check it against your own practice

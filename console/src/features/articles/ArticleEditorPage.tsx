@@ -14,14 +14,9 @@ function LoadedEditorPage({
   articleId: string | undefined;
 }) {
   // Decided once: an article that a colleague deletes meanwhile stays open, and saves as a new one.
-  const [isUnknown] = useState(
-    articleId !== undefined && !articles.some(({ id }) => id === articleId)
-  );
-  return isUnknown ? (
-    <NotFoundPage subject="Article" />
-  ) : (
-    <ArticleEditor articles={articles} initialArticleId={articleId} />
-  );
+  const [initialArticle] = useState(articles.find(({ id }) => id === articleId));
+  if (articleId && !initialArticle) return <NotFoundPage subject="Article" />;
+  return <ArticleEditor articles={articles} initialArticle={initialArticle} />;
 }
 
 export default function ArticleEditorPage() {

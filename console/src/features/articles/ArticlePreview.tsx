@@ -20,11 +20,11 @@ export function ArticlePreview({ control }: { control: Control<ArticleInput> }) 
   }, [editor, bodyHtml]);
 
   return (
-    <div className="sticky top-4">
+    <div className="roomy:sticky roomy:top-[92px]">
       <section
         aria-label="Preview"
         tabIndex={0}
-        className="h-[calc(100dvh-220px)] min-h-96 overflow-y-auto rounded-[36px] border-[6px] border-raised px-gutter py-6"
+        className="h-[calc(100dvh-190px)] min-h-96 overflow-y-auto rounded-[36px] border-[6px] border-raised px-gutter py-6"
       >
         <p className="text-caption font-semibold text-primary-text">{category || 'Category'}</p>
         <p className={`mb-4 mt-1 text-title font-bold ${title ? '' : 'text-muted'}`}>

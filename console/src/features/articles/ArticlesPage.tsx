@@ -34,7 +34,13 @@ const COLUMNS: Column<Article>[] = [
     renderCell(article) {
       if (isAwaitingReview(article))
         return <Badge tone="warning">Model-written, awaiting review</Badge>;
-      return article.publishedAt ? <Badge tone="good">Published</Badge> : <Badge>Draft</Badge>;
+      if (!article.publishedAt) return <Badge>Draft</Badge>;
+      return (
+        <div className="flex gap-1.5">
+          <Badge tone="good">Published</Badge>
+          {article.modelWritten && <Badge>Model-written</Badge>}
+        </div>
+      );
     },
   },
   {

@@ -22,7 +22,7 @@ import {
 import { useEffect, useId, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { IconButton } from '../../components/Button';
-import { FieldError } from '../../forms/fields';
+import { SectionError } from '../../forms/fields';
 import { EDITOR_EXTENSIONS } from './editorExtensions';
 import { LinkDialog } from './LinkDialog';
 
@@ -86,7 +86,7 @@ function Toolbar({ editor }: { editor: Editor }) {
         role="group"
         aria-label="Formatting"
         onMouseDown={(event) => event.preventDefault()}
-        className="sticky top-0 z-10 flex flex-wrap rounded-t-xl border-b bg-page p-1"
+        className="sticky top-0 z-10 roomy:top-[88px] flex flex-wrap rounded-t-xl border-b bg-page p-1"
       >
         {TEXT_FORMATS.map(({ label, icon, toggle }, index) => (
           <IconButton
@@ -133,7 +133,12 @@ export function RichTextField({ control }: { control: Control<ArticleInput> }) {
   // Applies a value that did not come from the editor, such as a recovered draft.
   useEffect(() => {
     if (value !== serializeContent(editor))
-      editor.chain().setMeta('addToHistory', false).setContent(value, { emitUpdate: false }).run();
+      editor
+        .chain()
+        .setMeta('addToHistory', false)
+        .setContent(value, { emitUpdate: false })
+        .setTextSelection(1)
+        .run();
   }, [editor, value]);
 
   return (
@@ -147,7 +152,7 @@ export function RichTextField({ control }: { control: Control<ArticleInput> }) {
         <Toolbar editor={editor} />
         <EditorContent editor={editor} />
       </div>
-      <FieldError id={errorId} message={error?.message} />
+      <SectionError id={errorId} message={error?.message} />
     </div>
   );
 }

@@ -24,7 +24,12 @@ const MEDICATION_COLUMNS: Column<Medication>[] = [
   {
     header: 'Directions',
     className: 'user-text',
-    renderCell: ({ dose, frequency, route }) => joinDetails(dose, frequency, route),
+    renderCell: ({ dose, frequency, route }) => (
+      <>
+        {joinDetails(dose, route)}{' '}
+        <span className="block text-caption text-muted">{frequency}</span>
+      </>
+    ),
   },
   {
     header: 'Label in the app',

@@ -9,7 +9,7 @@ import { CareRecordCard } from './CareRecordCard';
 export function CurrentPrescription() {
   const query = useCareRecords(usePatient().patientId);
   return (
-    <QueryView query={query} subject="the current prescription">
+    <QueryView query={query} subject="the current prescription" isCompact>
       {(records) => {
         const prescription = findCurrentPrescription(records);
         if (prescription) return <CareRecordCard record={prescription} isCurrent />;

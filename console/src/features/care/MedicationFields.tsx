@@ -28,7 +28,7 @@ function MedicationRow({ control, index }: { control: CareRecordControl; index: 
           control={control}
           name={`${path}.genericName`}
           label="Generic name"
-          hint="With the salt and release form, as in “nifedipine ER”."
+          placeholder="With its salt and release form"
         />
       </div>
       <div className="grid gap-3 sm:grid-cols-3">
@@ -61,7 +61,7 @@ export function MedicationFields({ control }: { control: CareRecordControl }) {
   return (
     <RowList
       title="Medications"
-      description="List everything the patient should take. This list replaces the previous one."
+      description="List everything the patient should take. For the right label, give the salt and release form in the generic name, as in “metoprolol succinate” or “nifedipine ER”."
       rowName="Medication"
       rows={fields}
       error={errors.medications}

@@ -122,7 +122,9 @@ export function NewCareRecordTab() {
           {(records) => <CareRecordForm currentPrescription={findCurrentPrescription(records)} />}
         </QueryView>
       </Card>
-      <PatientAside />
+      <div className="xl:sticky xl:top-[138px]">
+        <PatientAside />
+      </div>
     </div>
   );
 }

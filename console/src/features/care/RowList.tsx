@@ -1,7 +1,7 @@
 import { Plus, Trash2 } from 'lucide-react';
 import { useRef, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { FieldError } from '../../forms/fields';
+import { SectionError } from '../../forms/fields';
 
 interface RowListProps {
   title: string;
@@ -58,7 +58,7 @@ export function RowList({
           </div>
         </div>
       ))}
-      <FieldError message={error?.root?.message ?? error?.message} />
+      <SectionError message={error?.root?.message ?? error?.message} />
       <Button ref={addButtonRef} size="small" icon={Plus} onClick={onAdd}>
         Add {rowName.toLowerCase()}
       </Button>

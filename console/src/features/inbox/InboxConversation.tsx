@@ -3,6 +3,7 @@ import { Link } from 'react-router';
 import { Avatar } from '../../components/Avatar';
 import { LinkButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { PatientAside } from '../patient/PatientAside';
 import { usePatient } from '../patient/PatientRoute';
 import { PatientSummaryLine } from '../patient/PatientSummaryLine';
@@ -35,6 +36,11 @@ export function InboxConversation() {
             </p>
           </div>
         </header>
+        {profile.closed && (
+          <div className="p-3">
+            <Notice tone="warning">This account is closed. A reply reaches nobody.</Notice>
+          </div>
+        )}
         <Thread />
       </div>
       <section

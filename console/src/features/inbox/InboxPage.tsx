@@ -41,7 +41,7 @@ export function InboxPage() {
   return (
     <div className="flex flex-1 flex-col md:min-h-0 md:flex-row">
       <div className="flex shrink-0 flex-col border-r max-md:max-h-72 md:w-56 xl:w-[300px]">
-        <header className="px-5 pb-3 pt-6 xl:px-8">
+        <header className="px-5 pb-3 pt-gutter xl:px-8">
           <h1 className="text-title font-bold">Inbox</h1>
           <p className="mt-0.5 text-muted">Longest wait first</p>
         </header>
@@ -52,6 +52,7 @@ export function InboxPage() {
           <QueryView
             query={query}
             subject="the inbox"
+            isCompact
             empty={
               <EmptyState icon={MessagesSquare} title="No messages yet">
                 Messages from patients and family arrive here.

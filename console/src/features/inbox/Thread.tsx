@@ -1,22 +1,18 @@
 import { CheckCheck, MessageCircle } from 'lucide-react';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { dismissThread, useMessages } from '../../queries/messages';
-import { useWorklist } from '../../queries/patients';
 import { usePatient } from '../patient/PatientRoute';
-import { hasReason } from '../worklist/worklistFilters';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { useIsAwaitingReply } from './useIsAwaitingReply';
 import { isUnread } from './useReadReceipts';
 
 export function Thread() {
-  const { patientId, profile } = usePatient();
+  const { patientId } = usePatient();
   const query = useMessages(patientId);
-  const isAwaitingReply = useWorklist().data?.some(
-    (patient) => patient.patientId === patientId && hasReason(patient, ['unansweredMessage'])
-  );
+  const isAwaitingReply = useIsAwaitingReply(patientId);
   // A message that nobody has seen yet is never dismissed.
   const newestReadMessage = query.data?.find(
     (message) => message.senderRole !== 'clinician' && !isUnread(message)
@@ -38,11 +34,6 @@ export function Thread() {
         </QueryView>
       </div>
       <div className="border-t p-4">
-        {profile.closed && (
-          <div className="pb-3">
-            <Notice tone="warning">This account is closed. A reply reaches nobody.</Notice>
-          </div>
-        )}
         <Composer>
           {isAwaitingReply && newestReadMessage && (
             <ActionButton

@@ -1,11 +1,11 @@
-import { createTypedNumberSchema, weightSchema } from '@cleartide/core';
+import { createTypedNumberSchema, listVitalsWarnings, weightSchema } from '@cleartide/core';
 import { Weight } from 'lucide-react';
 import { z } from 'zod';
 import { IconTile } from '../../components/Badge';
 import { DialogButton } from '../../components/DialogButton';
 import { TextField } from '../../forms/fields';
 import { FormDialog } from '../../forms/Form';
-import { useSubmitForm } from '../../forms/useSubmitForm';
+import { requireConfirmation, useSubmitForm } from '../../forms/useSubmitForm';
 import { formatter } from '../../lib/format';
 import { setDryWeight } from '../../queries/patients';
 import { usePatient } from '../patient/PatientRoute';
@@ -14,12 +14,23 @@ const dryWeightFormSchema = z.object({
   dryWeightKg: createTypedNumberSchema('decimal', weightSchema),
 });
 
+/** A mistyped dry weight would silence the weight alert, so a large change is confirmed. */
+async function confirmUnlikelyChange(weightKg: number, previousWeightKg: number): Promise<void> {
+  const vitals = { weightKg, glucoseMmol: null, urineMl: null };
+  const [message] = listVitalsWarnings(vitals, previousWeightKg, formatter);
+  if (message)
+    await requireConfirmation({ title: 'Is this right?', message, confirmLabel: 'Yes, save it' });
+}
+
 function DryWeightDialog({ onClose }: { onClose: () => void }) {
   const { patientId, profile } = usePatient();
   const form = useSubmitForm({
     schema: dryWeightFormSchema,
     defaultValues: { dryWeightKg: formatter.formatInput('weight', profile.dryWeightKg) },
-    save: ({ dryWeightKg }) => setDryWeight(patientId, dryWeightKg),
+    async save({ dryWeightKg }) {
+      await confirmUnlikelyChange(dryWeightKg, profile.dryWeightKg);
+      await setDryWeight(patientId, dryWeightKg);
+    },
     successMessage: 'Dry weight saved.',
     onSaved: onClose,
   });

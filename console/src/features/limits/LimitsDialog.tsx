@@ -29,17 +29,12 @@ function getNumberFormat(metric: ThresholdMetric): NumberFormat {
 }
 
 function formatLimitInput(value: number | null): string {
-  return value === null ? '' : formatter.formatNumber(value);
+  return value === null ? '' : formatter.formatLabInput(value);
 }
 
-function createLimitsFormSchema({ metric, low, high }: Threshold) {
-  const createSideSchema = (value: number | null) =>
-    createTypedNumberSchema(getNumberFormat(metric), createLimitSchema(metric), {
-      original: { text: formatLimitInput(value), value },
-    });
-  return z
-    .object({ low: createSideSchema(low), high: createSideSchema(high) })
-    .superRefine(checkLimitOrder);
+function createLimitsFormSchema(metric: ThresholdMetric) {
+  const limitSchema = createTypedNumberSchema(getNumberFormat(metric), createLimitSchema(metric));
+  return z.object({ low: limitSchema, high: limitSchema }).superRefine(checkLimitOrder);
 }
 
 export function LimitsDialog({
@@ -52,7 +47,7 @@ export function LimitsDialog({
   const { patientId, metric, low, high } = threshold;
   const name = formatter.translate(`measure.${metric}`);
   const form = useSubmitForm({
-    schema: createLimitsFormSchema(threshold),
+    schema: createLimitsFormSchema(metric),
     defaultValues: { low: formatLimitInput(low), high: formatLimitInput(high) },
     save: (limits) => setLimits(patientId, metric, limits),
     successMessage: `${name} limits saved.`,

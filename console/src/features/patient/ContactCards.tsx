@@ -43,6 +43,7 @@ export function FamilyCard() {
       <QueryView
         query={query}
         subject="the family"
+        isCompact
         empty={
           <p className="text-muted">
             Nobody is linked. The patient can invite family from the app.

@@ -62,7 +62,7 @@ export function LatestFigures() {
   const query = useRecordsInRange(patientId, getTrailingRange(today, SUMMARY_DAY_COUNT));
 
   return (
-    <QueryView query={query} subject="the latest figures">
+    <QueryView query={query} subject="the latest figures" isCompact>
       {(records) => (
         <ul
           aria-label="Latest figures"

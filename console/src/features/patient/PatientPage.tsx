@@ -7,6 +7,7 @@ import { DialogButton } from '../../components/DialogButton';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Skeleton } from '../../components/QueryView';
+import { useIsAwaitingReply } from '../inbox/useIsAwaitingReply';
 import { usePatient } from './PatientRoute';
 import { PatientSummaryLine } from './PatientSummaryLine';
 import { ReportDialog } from './ReportDialog';
@@ -22,6 +23,27 @@ const TAB_LABELS = {
   audit: 'Audit trail',
 };
 
+function PatientTabs() {
+  const isAwaitingReply = useIsAwaitingReply(usePatient().patientId);
+  return (
+    <nav aria-label="Patient" className="flex flex-wrap gap-x-6 border-b">
+      {Object.entries(TAB_LABELS).map(([path, label]) => (
+        <NavLink
+          key={path}
+          to={path}
+          end={path === '.'}
+          className="-mb-px border-b-2 border-transparent py-2.5 font-semibold text-muted hover:text-foreground aria-[current=page]:border-primary aria-[current=page]:text-foreground"
+        >
+          {label}
+          {path === 'messages' && isAwaitingReply && (
+            <span className="text-warning-text"> · Waiting</span>
+          )}
+        </NavLink>
+      ))}
+    </nav>
+  );
+}
+
 export function PatientPage() {
   const { profile } = usePatient();
   const isWritingCareRecord = useMatch('/patients/:patientId/care/new') !== null;
@@ -31,6 +53,7 @@ export function PatientPage() {
       title={profile.displayName}
       description={<PatientSummaryLine />}
       leading={<Avatar name={profile.displayName} isLarge />}
+      tabs={<PatientTabs />}
       actions={
         <>
           <DialogButton
@@ -47,18 +70,6 @@ export function PatientPage() {
         </>
       }
     >
-      <nav aria-label="Patient" className="flex flex-wrap gap-x-6 border-b">
-        {Object.entries(TAB_LABELS).map(([path, label]) => (
-          <NavLink
-            key={path}
-            to={path}
-            end={path === '.'}
-            className="-mb-px border-b-2 border-transparent py-2.5 font-semibold text-muted hover:text-foreground aria-[current=page]:border-primary aria-[current=page]:text-foreground"
-          >
-            {label}
-          </NavLink>
-        ))}
-      </nav>
       {profile.closed && (
         <Notice tone="warning">
           This patient closed their account. The record is kept, but messages and care records no

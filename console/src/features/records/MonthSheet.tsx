@@ -44,7 +44,7 @@ function DayCell({ day, ufMl }: { day: string; ufMl: number | undefined }) {
   if (ufMl === undefined) {
     return (
       <div
-        className={`${CELL_CLASSES} text-caption text-muted ${day <= today ? 'outline-dashed outline-1 -outline-offset-1 outline-outline/60' : ''}`}
+        className={`${CELL_CLASSES} text-caption text-muted ${day <= today ? 'outline-dashed outline-1 -outline-offset-1 outline-outline' : 'bg-page/40'}`}
       >
         {dayLabel}
         {day <= today && <span className="sr-only">: nothing recorded</span>}
@@ -98,7 +98,7 @@ export function MonthSheet() {
         </div>
       }
     >
-      <div className="min-h-[360px]">
+      <div className="min-h-[352px]">
         <QueryView query={query} subject="the daily UF">
           {(totals) => (
             <>

@@ -1,5 +1,6 @@
 import { dateSchema, type RecordKind } from '@cleartide/core';
 import { ClipboardList } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useNavigate, useSearchParams } from 'react-router';
 import { LinkButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,7 +9,8 @@ import { PagedTable } from '../../components/Table';
 import { formatter } from '../../lib/format';
 import { useRecordList } from '../../queries/records';
 import { usePatient } from '../patient/PatientRoute';
-import { RECORD_COLUMNS } from './recordColumns';
+import { groupLabPanels, LAB_PANEL_COLUMNS } from './labPanels';
+import { EXCHANGE_COLUMNS, VITAL_COLUMNS } from './recordColumns';
 import { getRecordsPath } from './recordsPath';
 
 const KINDS: RecordKind[] = ['exchanges', 'vitals', 'labs'];
@@ -18,21 +20,30 @@ const KIND_LABELS: Record<RecordKind, string> = {
   labs: 'Labs',
 };
 
-function RecordTable<Kind extends RecordKind>({
-  kind,
-  day,
-}: {
-  kind: Kind;
+interface RecordTableProps {
+  patientId: string;
   day: string | undefined;
-}) {
-  const query = useRecordList(kind, usePatient().patientId, day);
-  const empty = (
-    <EmptyState icon={ClipboardList} title={day ? 'No records on this day' : 'No records yet'}>
-      What the patient enters in the app appears here as soon as it is sent.
-    </EmptyState>
-  );
-  return <PagedTable query={query} label="Records" columns={RECORD_COLUMNS[kind]} empty={empty} />;
+  label: string;
+  empty: ReactNode;
 }
+
+function ExchangeTable({ patientId, day, ...tableProps }: RecordTableProps) {
+  const query = useRecordList('exchanges', patientId, day);
+  return <PagedTable {...tableProps} query={query} columns={EXCHANGE_COLUMNS} />;
+}
+
+function VitalTable({ patientId, day, ...tableProps }: RecordTableProps) {
+  const query = useRecordList('vitals', patientId, day);
+  return <PagedTable {...tableProps} query={query} columns={VITAL_COLUMNS} />;
+}
+
+function LabTable({ patientId, day, ...tableProps }: RecordTableProps) {
+  const query = useRecordList('labs', patientId, day);
+  const panelQuery = { ...query, data: query.data && groupLabPanels(query.data) };
+  return <PagedTable {...tableProps} query={panelQuery} columns={LAB_PANEL_COLUMNS} />;
+}
+
+const TABLES_BY_KIND = { exchanges: ExchangeTable, vitals: VitalTable, labs: LabTable };
 
 export function RecordsTab() {
   const { patientId } = usePatient();
@@ -40,6 +51,12 @@ export function RecordsTab() {
   const [searchParams] = useSearchParams();
   const kind = KINDS.find((option) => option === searchParams.get('kind')) ?? 'exchanges';
   const day = dateSchema.safeParse(searchParams.get('day')).data;
+  const RecordTable = TABLES_BY_KIND[kind];
+  const empty = (
+    <EmptyState icon={ClipboardList} title={day ? 'No records on this day' : 'No records yet'}>
+      What the patient enters in the app appears here as soon as it is sent.
+    </EmptyState>
+  );
 
   return (
     <>
@@ -62,7 +79,7 @@ export function RecordsTab() {
           </p>
         )}
       </div>
-      <RecordTable key={kind} kind={kind} day={day} />
+      <RecordTable patientId={patientId} day={day} label="Records" empty={empty} />
     </>
   );
 }

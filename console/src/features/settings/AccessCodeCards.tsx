@@ -77,7 +77,7 @@ export function IngestKeyCard() {
   return (
     <Card
       title="Ingest key"
-      description="Your machine vendor uploads sessions with it."
+      description="For your machine vendor’s uploads."
       actions={replaceButton}
     >
       {ingestKey ? (
@@ -89,7 +89,7 @@ export function IngestKeyCard() {
         </div>
       ) : (
         <p className="text-muted">
-          The key is shown only once, when it is made. If it is lost or has leaked, replace it.
+          A key is shown only once. If it is lost or has leaked, replace it.
         </p>
       )}
     </Card>

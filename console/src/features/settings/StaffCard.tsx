@@ -88,7 +88,7 @@ export function StaffCard() {
         </DialogButton>
       }
     >
-      <QueryView query={query} subject="the staff">
+      <QueryView query={query} subject="the staff" isCompact>
         {(staff) => (
           <ul className="space-y-3">
             {staff.map((staffMember) => (

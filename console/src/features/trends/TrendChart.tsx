@@ -49,7 +49,8 @@ function ChartTooltip({ row, trends }: { row: ChartRow | undefined; trends: Tren
   );
 }
 
-function UfBar({ x, y, width, height, value }: BarShapeProps) {
+/** Today's total is partial, so its bar is fainter. */
+function UfBar({ x, y, width, height, value, payload, today }: BarShapeProps & { today: string }) {
   return (
     <Rectangle
       x={x}
@@ -57,6 +58,7 @@ function UfBar({ x, y, width, height, value }: BarShapeProps) {
       width={width}
       height={height}
       radius={3}
+      fillOpacity={(payload as ChartRow).time === today ? 0.5 : 1}
       fill={Number(value) < 0 ? colors.warning : colors.primary}
     />
   );
@@ -65,10 +67,13 @@ function UfBar({ x, y, width, height, value }: BarShapeProps) {
 export function TrendChart({ title, trends, range, seriesColors }: TrendChartProps) {
   const rows = buildChartRows(trends);
   const hasBars = trends[0]?.measure === 'dailyUf';
-  const referenceLines = trends.flatMap(({ measure, labUnit, referenceLines: lines }) =>
+  // With several series, each limit takes the colour of the series that it applies to.
+  const limitColors = trends.length > 1 ? seriesColors : [colors['warning-text']];
+  const referenceLines = trends.flatMap(({ measure, labUnit, referenceLines: lines }, index) =>
     lines.map(({ kind, value }) => ({
       measure,
       kind,
+      color: kind === 'dryWeight' ? colors.muted : limitColors[index],
       value: formatter.convertValue(measure, value, labUnit),
     }))
   );
@@ -103,11 +108,11 @@ export function TrendChart({ title, trends, range, seriesColors }: TrendChartPro
         domain={[Math.min(...valueTicks), Math.max(...valueTicks)]}
         tickFormatter={formatter.formatNumber}
       />
-      {referenceLines.map(({ measure, kind, value }) => (
+      {referenceLines.map(({ measure, kind, color, value }) => (
         <ReferenceLine
           key={`${measure}-${kind}`}
           y={value}
-          stroke={kind === 'dryWeight' ? colors.muted : colors['warning-text']}
+          stroke={color}
           strokeDasharray={kind === 'dryWeight' ? '2 3' : '6 4'}
         />
       ))}
@@ -125,7 +130,7 @@ export function TrendChart({ title, trends, range, seriesColors }: TrendChartPro
           <Bar
             key={measure}
             dataKey={`values.${index}`}
-            shape={UfBar}
+            shape={(barProps: BarShapeProps) => <UfBar {...barProps} today={range.to} />}
             minPointSize={(_value, rowIndex) => (rows[rowIndex]?.values[index] === null ? 0 : 2)}
             barSize={`${BAR_WIDTH_PERCENT_OF_DAY / listDays(range).length}%`}
             isAnimationActive={false}

@@ -13,7 +13,7 @@ import { formatter } from '../../lib/format';
 
 const MAX_DAY_TICK_COUNT = 5;
 
-export interface ChartPoint {
+interface ChartPoint {
   timeMs: number;
   time: string;
   /** In the displayed unit. `null` breaks the line. */
@@ -26,7 +26,7 @@ function getAxisPosition(time: string): number {
 }
 
 /** Breaks the line at each missed day. Labs are not expected daily, so their line is continuous. */
-export function listChartPoints({ measure, points, labUnit }: Trend): ChartPoint[] {
+function listChartPoints({ measure, points, labUnit }: Trend): ChartPoint[] {
   return points.flatMap(({ time, value }, index) => {
     const point = {
       time,

@@ -24,7 +24,7 @@ function formatDryWeightOffset(weightKg: number, dryWeightKg: number): string {
 const COLUMNS: Column<PatientOverview>[] = [
   {
     header: 'Patient',
-    className: 'w-[19%] min-w-36',
+    className: 'w-[16%] min-w-40',
     renderCell: ({ patientId, displayName, birthDate, today, modality, closed }) =>
       renderFigure(
         <Link
@@ -44,14 +44,14 @@ const COLUMNS: Column<PatientOverview>[] = [
   {
     header: 'Pressure',
     isNumeric: true,
-    className: 'w-24',
+    className: 'w-px xl:w-24',
     renderCell: ({ lastPressure }) =>
       lastPressure && renderFigure(formatter.formatPressure(lastPressure), 'mmHg'),
   },
   {
     header: 'Weight',
     isNumeric: true,
-    className: 'w-24',
+    className: 'w-px xl:w-24',
     renderCell: ({ lastWeightKg, dryWeightKg }) =>
       lastWeightKg &&
       renderFigure(
@@ -62,7 +62,7 @@ const COLUMNS: Column<PatientOverview>[] = [
   {
     header: 'Full-day UF',
     isNumeric: true,
-    className: 'w-28',
+    className: 'w-px xl:w-28',
     renderCell: ({ lastFullDayUf, today }) =>
       lastFullDayUf &&
       renderFigure(

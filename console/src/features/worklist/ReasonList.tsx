@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../components/Badge';
 import { LinkButton } from '../../components/Button';
 import { TimeAgo } from '../../components/TimeAgo';
-import { formatter } from '../../lib/format';
+import { formatter, toLocalDateTime } from '../../lib/format';
 import { describeOutcome, formatAlertHeadline } from '../alerts/alertText';
 import { ReviewButton } from '../alerts/ReviewButton';
 import { WORKLIST_FILTERS } from './worklistFilters';
@@ -53,11 +53,7 @@ function describeReason(reason: WorklistReason, patient: PatientOverview): Reaso
     case 'noUploads':
       return {
         title: 'Machine is not uploading',
-        detail: (
-          <>
-            {reason.machineSerial} · nothing since {age}
-          </>
-        ),
+        detail: `${reason.machineSerial} · Silent since ${formatter.formatShortDate(toLocalDateTime(reason.since))}`,
       };
   }
 }

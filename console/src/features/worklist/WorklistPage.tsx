@@ -32,13 +32,13 @@ function FilteredWorklist({ patients }: { patients: PatientOverview[] }) {
             type="button"
             aria-pressed={filter === activeFilter}
             onClick={() => setActiveFilter(filter === activeFilter ? undefined : filter)}
-            className="surface flex items-start justify-between gap-2 px-4 py-3 text-left hover:bg-raised aria-pressed:border-primary aria-pressed:bg-primary/10"
+            className="surface px-4 py-3 text-left hover:bg-raised aria-pressed:border-primary aria-pressed:bg-primary/10"
           >
-            <span>
-              <span className="block text-title font-bold">{applyFilter(filter).length}</span>{' '}
-              <span className="font-medium text-muted">{filter.label}</span>
-            </span>
-            <IconTile icon={filter.icon} tone={filter.tone} />
+            <span className="-mr-1 flex items-center justify-between text-title font-bold">
+              {applyFilter(filter).length}
+              <IconTile icon={filter.icon} tone={filter.tone} />
+            </span>{' '}
+            <span className="font-medium text-muted">{filter.label}</span>
           </button>
         ))}
       </div>
