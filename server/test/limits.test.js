@@ -5,7 +5,8 @@ import { buildExchange, buildLab, buildVitals, getTimeHoursAgo } from '../../tes
 import { createImage, uploadPhoto } from '../../test/support/photos';
 import { createRouteScenario } from '../../test/support/routeScenario';
 import { startTestServer } from '../../test/support/testServer';
-import { buildValidRequest, sendRequest } from '../../test/support/validRequests';
+import { buildValidRequest, ROUTES_BY_NAME, sendRequest } from '../../test/support/validRequests';
+import { executeRoute } from '../src/http/executeRoute';
 import { createRateLimits } from '../src/http/rateLimits';
 
 let server, scenario, snapshot, patient;
@@ -81,6 +82,20 @@ test('one caller can make 12,000 requests a minute', async () => {
   await repeatInParallel(12_000, () => countRequest('session'));
   await expect(countRequest('session')).rejects.toMatchObject({ status: 429 });
 });
+
+test.each(['POST /auth/refresh', 'POST /ingest/sessions'])(
+  '%s counts against the IP address',
+  async (routeName) => {
+    const rateLimits = createRateLimits(server.pool);
+    const clientAddress = '192.0.2.1';
+    await repeatInParallel(12_000, () => rateLimits.countRequest(clientAddress));
+    const result = executeRoute(ROUTES_BY_NAME.get(routeName), {
+      context: { rateLimits },
+      clientAddress,
+    });
+    await expect(result).rejects.toMatchObject({ status: 429 });
+  }
+);
 
 describe('a limit by IP address', () => {
   async function requestAfterLimit({ url, pool }, firstForwardedFor, secondForwardedFor) {
