@@ -2,6 +2,8 @@
 export default {
   roots: ['core', 'server', 'console', 'dev', 'test'],
   testMatch: ['**/test/**/*.test.js'],
+  // These need exported bundles: see test/release/jest.config.js.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/release/'],
   extensionsToTreatAsEsm: ['.ts'],
   transform: {
     '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false }],
