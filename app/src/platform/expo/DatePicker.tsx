@@ -6,11 +6,15 @@ import { PickerDialog } from '../../components/ui/PickerDialog';
 import { useFormatter } from '../../i18n/hooks';
 import type { DatePickerProps } from '../types';
 
+/** Without a minimum, Android's picker moves every date before 1970 to 1 January 1970. */
+const MINIMUM_DATE = new Date(1900, 0, 1);
+
 function getPickerOptions({ mode, value, maximumDate }: DatePickerProps) {
   return mode === 'date'
     ? {
         mode,
         value: dayjs(value).hour(12).toDate(),
+        minimumDate: MINIMUM_DATE,
         maximumDate: dayjs(maximumDate).endOf('day').toDate(),
       }
     : { mode, value: dayjs(`${maximumDate}T${value}`).toDate() };
@@ -26,6 +30,7 @@ function AndroidDatePicker(props: DatePickerProps) {
       ...getPickerOptions(props),
       onValueChange: (_event, date) => props.onConfirm(formatSelection(props.mode, date)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     })
   );
   useEffect(() => openDialog(), []);

@@ -14,10 +14,11 @@ function handleNavigation({ url }: { url: string }): boolean {
 export function HtmlView({ title, html }: HtmlViewProps) {
   return (
     <WebView
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      allowsLinkPreview={false}
       setSupportMultipleWindows={false}
       // The document's font size already includes the phone's text size.
       textZoom={100}

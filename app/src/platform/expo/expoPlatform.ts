@@ -1,5 +1,4 @@
 import { Linking, PixelRatio, Share } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
 import { getServerUrl } from '../../config/serverUrl';
 import type { Platform } from '../types';
 import { DatePicker } from './DatePicker';
@@ -7,18 +6,19 @@ import { createImageForm, deleteTemporaryFiles, shareFile } from './files';
 import { HtmlView } from './HtmlView';
 import { pickImage } from './imagePicker';
 import { createNoticeDisplay } from './noticeDisplay';
-import { openEncryptedStore, secureStore } from './storage';
+import { openDeviceStore, openEncryptedStore, secureStore } from './storage';
 
 /** Creates the adapters for iOS and Android. */
 export function createExpoPlatform(): Platform {
+  const deviceStore = openDeviceStore();
   return {
     serverUrl: getServerUrl(),
     secureStore,
-    deviceStore: createMMKV({ id: 'device' }),
+    deviceStore,
     openEncryptedStore,
     DatePicker,
     HtmlView,
-    notices: createNoticeDisplay(),
+    notices: createNoticeDisplay(deviceStore),
     pickImage,
     createImageForm,
     shareFile,

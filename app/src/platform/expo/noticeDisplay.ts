@@ -1,8 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notice, NoticeDisplay, NoticeTarget } from '../types';
+import { z } from 'zod';
+import type { LocalStore, Notice, NoticeDisplay, NoticeTarget } from '../types';
 
 const ANDROID_CHANNEL_ID = 'cleartide';
+const PERMISSION_REQUESTED_KEY = 'noticePermissionRequested';
+
+const noticeTargetSchema: z.ZodType<NoticeTarget> = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('alert'), alertId: z.string() }),
+  z.object({ type: z.literal('reminder') }),
+]);
 
 /** Android shows its permission prompt only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
@@ -37,7 +44,7 @@ async function scheduleNotice(
   });
 }
 
-export function createNoticeDisplay(): NoticeDisplay {
+export function createNoticeDisplay(deviceStore: LocalStore): NoticeDisplay {
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -50,11 +57,18 @@ export function createNoticeDisplay(): NoticeDisplay {
   let lastReplacement = Promise.resolve();
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    async getPermission() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      const isPromptDue = canAskAgain && !deviceStore.getString(PERMISSION_REQUESTED_KEY);
+      // Android 13 and later report `denied` before the user has been asked.
+      return status === 'denied' && isPromptDue ? 'undetermined' : status;
+    },
 
     async requestPermission() {
       await createAndroidChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      const { status } = await Notifications.requestPermissionsAsync();
+      deviceStore.set(PERMISSION_REQUESTED_KEY, 'true');
+      return status;
     },
 
     async show(notice) {
@@ -80,7 +94,9 @@ export function createNoticeDisplay(): NoticeDisplay {
       function handleResponse(response: Notifications.NotificationResponse | null) {
         if (!response) return;
         Notifications.clearLastNotificationResponse();
-        listener(response.notification.request.content.data as NoticeTarget);
+        // A push vendor's own notifications arrive here too, with other data.
+        const target = noticeTargetSchema.safeParse(response.notification.request.content.data);
+        if (target.success) listener(target.data);
       }
       // The tap that launched the app happened before any listener existed.
       handleResponse(Notifications.getLastNotificationResponse());
