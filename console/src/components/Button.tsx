@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 const VARIANT_CLASSES = {
   primary: 'bg-primary text-page hover:bg-primary-text',
-  secondary: 'border border-outline/50 bg-raised hover:bg-hairline',
+  secondary: 'border border-outline/50 bg-raised text-foreground hover:bg-hairline',
   quiet: 'text-primary-text hover:bg-raised',
   danger: 'bg-urgent-text text-page hover:bg-urgent',
 };

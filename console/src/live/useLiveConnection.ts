@@ -6,6 +6,8 @@ import { refreshSession } from '../session/sessionService';
 import { getSession } from '../session/sessionStore';
 
 const RECONNECT_DELAY_MS = 3000;
+/** A socket that a proxy closes before the handshake is reported only after this timeout. */
+const HANDSHAKE_TIMEOUT_MS = 5000;
 
 export type ConnectionState = 'connecting' | 'connected' | 'disconnected';
 
@@ -31,6 +33,7 @@ export function useLiveConnection(): ConnectionState {
     const socket: Socket<ServerEvents> = io({
       transports: ['websocket'],
       forceNew: true,
+      timeout: HANDSHAKE_TIMEOUT_MS,
       auth(sendCredentials) {
         handshakeSession = getSession();
         sendCredentials({ token: handshakeSession?.accessToken });
