@@ -4,6 +4,7 @@ import {
   getLocalDay,
   isUrgentMetric,
   reconcileAlerts,
+  type Alert,
   type AlertChange,
   type AlertTrigger,
   type Metric,
@@ -43,10 +44,10 @@ async function evaluateMetrics(
   transaction: PatientTransaction,
   trigger: AlertTrigger,
   metrics: Iterable<Metric>,
-  writtenReadings: Reading[]
+  writtenReadings: Reading[],
+  unresolvedAlerts: Alert[]
 ): Promise<void> {
   const { database, patient } = transaction;
-  const unresolvedAlerts = await selectUnresolvedAlerts(database, patient.id);
   const changes: AlertChange[] = [];
 
   for (const metric of metrics) {
@@ -86,7 +87,8 @@ function subtractReadings(readings: Reading[], others: Reading[]): Reading[] {
 export async function evaluateRecordChange(
   transaction: PatientTransaction,
   previous: PatientRecord | undefined,
-  record: PatientRecord
+  record: PatientRecord,
+  unresolvedAlerts: Alert[]
 ): Promise<void> {
   const { database, patient } = transaction;
   const previousReadings = previous ? extractReadings(previous) : [];
@@ -109,13 +111,17 @@ export async function evaluateRecordChange(
 
   const changeType = record.deleted ? 'deleted' : 'edited';
   const trigger: AlertTrigger = { type: previous ? changeType : 'created', sourceId: record.id };
-  await evaluateMetrics(transaction, trigger, metrics, writtenReadings);
+  await evaluateMetrics(transaction, trigger, metrics, writtenReadings, unresolvedAlerts);
 }
 
 /** Evaluates the latest reading of `metric` against the new limits in `transaction.patient`. */
-export function evaluateLimitChange(
+export async function evaluateLimitChange(
   transaction: PatientTransaction,
   metric: Metric
 ): Promise<void> {
-  return evaluateMetrics(transaction, { type: 'limitsChanged' }, [metric], []);
+  const unresolvedAlerts = await selectUnresolvedAlerts(
+    transaction.database,
+    transaction.patient.id
+  );
+  await evaluateMetrics(transaction, { type: 'limitsChanged' }, [metric], [], unresolvedAlerts);
 }

@@ -38,12 +38,13 @@ export async function isFirstVersion(
   return (await executeStatement(database, sql, [id, new Date(updatedAt).toISOString()])) === 1;
 }
 
-/** Returns `false` when the id belongs to another patient's record. */
+/** Returns `false` when the id is another patient's, or is in use and `canReplace` is false. */
 export async function upsertRecord(
   database: Database,
   kind: RecordKind,
   record: PatientRecord,
-  sentUpdatedAt: string
+  sentUpdatedAt: string,
+  canReplace: boolean
 ) {
   const { upsertSql, fields } = RECORD_TABLES[kind];
   const time = getRecordTime(record);
@@ -52,6 +53,7 @@ export async function upsertRecord(
     new Date(time).toISOString(),
     getLocalDay(time),
     new Date(sentUpdatedAt).toISOString(),
+    canReplace,
   ]);
   return rowCount === 1;
 }

@@ -8,6 +8,8 @@ import {
   type RecordKind,
 } from '@cleartide/core';
 import { evaluateRecordChange } from '../alerts/alertEvaluation';
+import { selectUnresolvedAlerts } from '../alerts/alertQueries';
+import type { Database } from '../db/query';
 import { requireOwnFile } from '../files/fileService';
 import { ApiError, requireFound } from '../http/errors';
 import type { PatientTransaction } from '../patients/patientTransaction';
@@ -25,13 +27,14 @@ function clampUpdatedAt(sentUpdatedAt: string, stored: PatientRecord | undefined
 /**
  * Stores one version of a record, evaluates alerts and tells the patient's other clients.
  * The later `updatedAt` wins; repeating the stored version succeeds and changes nothing.
+ * Returns `undefined`, and writes nothing, when `stored` is not given and the id is in use.
  */
-export async function storeRecord<Stored extends PatientRecord>(
+async function tryStoreRecord<Stored extends PatientRecord>(
   transaction: PatientTransaction,
   kind: RecordKind,
   sent: Stored,
   stored?: Stored
-): Promise<Stored> {
+): Promise<Stored | undefined> {
   const record = { ...sent, updatedAt: clampUpdatedAt(sent.updatedAt, stored) };
   if (stored && record.updatedAt <= stored.updatedAt) {
     if (isDeepStrictEqual({ ...record, updatedAt: stored.updatedAt }, { ...stored })) return stored;
@@ -39,20 +42,35 @@ export async function storeRecord<Stored extends PatientRecord>(
   }
   if ('photoFileId' in record) await requireOwnFile(transaction, record.photoFileId, 'photoFileId');
 
-  const isStored = await upsertRecord(transaction.database, kind, record, sent.updatedAt);
-  if (!isStored) throw new ApiError('not_found');
-  await evaluateRecordChange(transaction, stored, record);
+  // The two statements share a round trip.
+  const [isStored, unresolvedAlerts] = await Promise.all([
+    upsertRecord(transaction.database, kind, record, sent.updatedAt, stored !== undefined),
+    selectUnresolvedAlerts(transaction.database, transaction.patient.id),
+  ]);
+  if (!isStored) return undefined;
+  await evaluateRecordChange(transaction, stored, record, unresolvedAlerts);
   transaction.emit('record:changed', { kind, record });
   return record;
 }
 
-async function findManualRecord(
-  { database, patient }: PatientTransaction,
+export async function storeRecord<Stored extends PatientRecord>(
+  transaction: PatientTransaction,
   kind: RecordKind,
+  sent: Stored,
+  stored?: Stored
+): Promise<Stored> {
+  return requireFound(await tryStoreRecord(transaction, kind, sent, stored));
+}
+
+/** Returns a stored record. Throws 404 without one, and 403 for a machine session. */
+export async function requireManualRecord(
+  database: Database,
+  kind: RecordKind,
+  patientId: string,
   id: string
 ) {
-  const stored = await selectRecord(database, kind, patient.id, id);
-  if (stored && isMachineSession(stored)) throw new ApiError('machine_session');
+  const stored = requireFound(await selectRecord(database, kind, patientId, id));
+  if (isMachineSession(stored)) throw new ApiError('machine_session');
   return stored;
 }
 
@@ -61,13 +79,23 @@ export async function createRecord(
   kind: RecordKind,
   input: RecordInput
 ) {
-  const stored = await findManualRecord(transaction, kind, input.id);
+  // An id is nearly always new, so the insert comes before the look-up.
+  const newRecord = buildRecord(kind, input, transaction.patient.id);
+  const created = await tryStoreRecord(transaction, kind, newRecord);
+  if (created) return { record: created, isNew: true };
+
+  const stored = await requireManualRecord(
+    transaction.database,
+    kind,
+    transaction.patient.id,
+    input.id
+  );
   // A repeat of the creating request must not undo an edit or deletion made since.
-  if (stored && (await isFirstVersion(transaction.database, kind, input.id, input.updatedAt))) {
+  if (await isFirstVersion(transaction.database, kind, input.id, input.updatedAt)) {
     return { record: stored, isNew: false };
   }
   const sent = buildRecord(kind, input, transaction.patient.id, stored);
-  return { record: await storeRecord(transaction, kind, sent, stored), isNew: !stored };
+  return { record: await storeRecord(transaction, kind, sent, stored), isNew: false };
 }
 
 export async function editRecord(
@@ -75,7 +103,12 @@ export async function editRecord(
   kind: RecordKind,
   input: RecordInput
 ) {
-  const stored = requireFound(await findManualRecord(transaction, kind, input.id));
+  const stored = await requireManualRecord(
+    transaction.database,
+    kind,
+    transaction.patient.id,
+    input.id
+  );
   return storeRecord(
     transaction,
     kind,
@@ -90,7 +123,7 @@ export async function deleteRecord(
   id: string,
   updatedAt: string
 ) {
-  const stored = requireFound(await findManualRecord(transaction, kind, id));
+  const stored = await requireManualRecord(transaction.database, kind, transaction.patient.id, id);
   return storeRecord(transaction, kind, { ...stored, deleted: true, updatedAt }, stored);
 }
 

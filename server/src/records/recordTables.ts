@@ -57,11 +57,11 @@ function createTableSql(kind: RecordKind) {
           .filter((column) => column !== 'id')
           .map((column) => `${column} = excluded.${column}`)
           .join(', ')}
-      WHERE ${kind}.patient_id = excluded.patient_id`,
+      WHERE ${kind}.patient_id = excluded.patient_id AND $${insertedColumns.length + 1}`,
   };
 }
 
-/** The values of `upsertSql` are `fields`, then measured_at, local_day and first_updated_at. */
+/** The values of `upsertSql` are `fields`, then measured_at, local_day, first_updated_at and canReplace. */
 export const RECORD_TABLES = {
   vitals: createTableSql('vitals'),
   exchanges: createTableSql('exchanges'),
