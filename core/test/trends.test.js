@@ -94,3 +94,9 @@ describe('the summary', () => {
     expect(summarize({ exchanges, labs }, '2026-03-11').lastRecordAt).toBe('2026-03-11');
   });
 });
+
+test("the average and range of daily UF leave out today's partial total", () => {
+  const range = { from: '2026-03-04', to: '2026-03-10' };
+  const { statistics } = buildTrend('dailyUf', { exchanges }, range, DEFAULT_SETTINGS, range.to);
+  expect(statistics).toEqual({ latest: 200, average: 0, min: 0, max: 0 });
+});

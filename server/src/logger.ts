@@ -4,7 +4,7 @@ import { destination, pino, type DestinationStream, type Logger } from 'pino';
  * Keeps an error's type, code and stack frames. Its message is dropped, because PostgreSQL and
  * SMTP errors quote row values and addresses.
  */
-export function serializeError(error: unknown) {
+function serializeError(error: unknown) {
   const { name, code, stack } = Object(error) as Partial<NodeJS.ErrnoException>;
   const frames = stack?.split('\n').filter((line) => /^ {4}at .*:\d+\)?$/.test(line));
   return { type: name, code, frames: frames?.map((frame) => frame.trim()) };

@@ -135,7 +135,7 @@ describe('the audit trail', () => {
   test('records every change', async () => {
     await setLimits({ high: 150 });
     await setLimits({ high: 140 });
-    const entry = { action: 'changed', description: 'Set alert limits' };
+    const entry = { action: 'changed', description: 'Set alert limits: Systolic' };
     expect(await listEntries()).toMatchObject([entry, entry]);
   });
 

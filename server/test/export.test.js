@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createRouteScenario } from '../../test/support/routeScenario';
 import { startTestServer } from '../../test/support/testServer';
-import { MAX_PHOTO_BYTES } from '../src/export/exportArchive';
 import { insertExchanges, readCsvRows, readZipFiles } from './support/downloads';
 
 let server, callers, ids, patient;
@@ -91,33 +90,17 @@ describe("a patient's export", () => {
   });
 });
 
-describe('photos beyond the size limit', () => {
-  const [newPhotoId, oldPhotoId] = [randomUUID(), randomUUID()];
-  let files;
-
-  beforeAll(async () => {
-    const owner = await server.createPatient(await server.createClinic());
-    await server.pool.query(
-      `INSERT INTO files (id, patient_id, upload_hash, jpeg, created_at)
-       VALUES ($2, $1, 'new', 'x', now()),
-              ($3, $1, 'old', convert_to(repeat('x', $4), 'UTF8'), now() - interval '1 year')`,
-      [owner.id, newPhotoId, oldPhotoId, MAX_PHOTO_BYTES]
-    );
-    files = await downloadFiles(owner);
-  });
-
-  test('are the oldest, and have no path in data.json', () => {
-    expect(JSON.parse(files['data.json']).photos).toMatchObject([
-      { id: newPhotoId, path: `photos/${newPhotoId}.jpg` },
-      { id: oldPhotoId, path: null },
-    ]);
-  });
-
-  test('are named in a notice', () => {
-    expect(files['photos-not-included.txt'].toString()).toMatch(
-      new RegExp(`100 MB.*${oldPhotoId}$`, 's')
-    );
-  });
+test('an export has every photo, however many there are', async () => {
+  const owner = await server.createPatient(await server.createClinic());
+  await server.pool.query(
+    `INSERT INTO files (patient_id, upload_hash, jpeg)
+     SELECT $1, int4send(index), convert_to(repeat('x', 100000), 'UTF8')
+       FROM generate_series(1, 300) AS index`,
+    [owner.id]
+  );
+  const files = await downloadFiles(owner);
+  const photoSizes = JSON.parse(files['data.json']).photos.map(({ path }) => files[path].length);
+  expect(photoSizes).toEqual(Array(300).fill(100_000));
 });
 
 test.each([

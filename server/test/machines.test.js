@@ -97,7 +97,7 @@ describe('a machine session', () => {
     const { body: session } = await uploadNight(NIGHT_START);
     const input = buildExchange({ id: session.id });
     const replies = [
-      await patient.request('PUT', `/exchanges/${session.id}`, input),
+      await patient.request('PUT', `/exchanges/${session.id}`, session),
       await patient.request('POST', '/exchanges', input),
       await patient.request('DELETE', `/exchanges/${session.id}?updatedAt=${createTimestamp()}`),
     ];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildExchange, buildVitals, createMiddayClock } from '../../test/support/inputs';
+import { deleteRecord } from '../../test/support/records';
 import { startTestServer } from '../../test/support/testServer';
 
 const { timeZone, getTimeHoursAgo } = createMiddayClock();
@@ -143,4 +144,14 @@ describe('the patient search', () => {
     const patients = await clinic.staff.listItems(`/patients?${new URLSearchParams({ search })}`);
     expect(patients.map(({ displayName }) => displayName)).toEqual(expected);
   });
+});
+
+test('a review of an alert that has been raised again since it was seen changes nothing', async () => {
+  const ownClinic = await server.createClinic();
+  const owner = await server.createPatient(ownClinic);
+  await owner.post('/exchanges', buildExchange({ effluent: 'cloudy' }));
+  const [seen] = await owner.listItems('/alerts');
+  await deleteRecord(owner, 'exchanges', await owner.post('/exchanges', buildExchange()));
+  const alert = await ownClinic.staff.post(`/alerts/${seen.id}/review?createdAt=${seen.createdAt}`);
+  expect(alert.reviewedAt).toBeNull();
 });

@@ -17,6 +17,10 @@ export function useAlertHistory(patientId: string) {
   return usePagedQuery<Alert>(['alerts', patientId], '/alerts', { patientId });
 }
 
-export function reviewAlert({ id, patientId }: Alert) {
-  return refreshAfterWrite(api.post<Alert>(`/alerts/${id}/review`), 'alerts', patientId);
+export function reviewAlert({ id, patientId, createdAt }: Alert) {
+  return refreshAfterWrite(
+    api.post<Alert>(`/alerts/${id}/review?createdAt=${createdAt}`),
+    'alerts',
+    patientId
+  );
 }

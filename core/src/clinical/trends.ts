@@ -81,9 +81,13 @@ function listReferenceLines(measure: Measure, settings: AlertSettings): Referenc
   return lines;
 }
 
-function computeStatistics(values: number[]): Trend['statistics'] {
-  const latest = values.at(-1);
+/** The total of `partialDay` would drag the average and range down, so they leave it out if they can. */
+function computeStatistics(points: TrendPoint[], partialDay?: string): Trend['statistics'] {
+  const latest = points.at(-1)?.value;
   if (latest === undefined) return null;
+  const values = points
+    .filter(({ time }) => time !== partialDay || points.length === 1)
+    .map(({ value }) => value);
   const average = values.reduce((sum, value) => sum + value, 0) / values.length;
   return { latest, average, min: Math.min(...values), max: Math.max(...values) };
 }
@@ -93,7 +97,8 @@ export function buildTrend(
   measure: Measure,
   records: Partial<PatientRecords>,
   range: DayRange,
-  settings: AlertSettings
+  settings: AlertSettings,
+  today?: string
 ): Trend {
   const points = listPoints(measure, records)
     .filter(({ time }) => getLocalDay(time) >= range.from && getLocalDay(time) <= range.to)
@@ -102,7 +107,7 @@ export function buildTrend(
     measure,
     points,
     referenceLines: listReferenceLines(measure, settings),
-    statistics: computeStatistics(points.map(({ value }) => value)),
+    statistics: computeStatistics(points, measure === 'dailyUf' ? today : undefined),
     labUnit: isLabTest(measure) ? getLastLabUnit(records.labs ?? [], measure) : undefined,
   };
 }

@@ -10,6 +10,13 @@ const alertActionRoute = {
   method: 'POST',
   findPatientId: createOwnerLookup('alerts'),
   params: idParamsSchema,
+  query: z.object({
+    createdAt: dateTimeSchema
+      .optional()
+      .describe(
+        'The createdAt that the caller saw. An alert raised again since then is left unchanged.'
+      ),
+  }),
   reply: alertSchema,
 } as const;
 
@@ -29,13 +36,6 @@ export const alertRoutes = [
     path: '/alerts/:id/ack',
     summary: 'Acknowledge an alert',
     action: 'actAsPatient',
-    query: z.object({
-      createdAt: dateTimeSchema
-        .optional()
-        .describe(
-          'The createdAt that the patient saw. An alert raised again since then stays open.'
-        ),
-    }),
     handle: ({ context, patientId, params, query }) =>
       runPatientTransaction(context, patientId, ({ database, announceChange }) => {
         announceChange('alerts');
@@ -47,10 +47,10 @@ export const alertRoutes = [
     path: '/alerts/:id/review',
     summary: 'Mark an alert reviewed',
     action: 'managePatient',
-    handle: ({ context, actor, patientId, params }) =>
+    handle: ({ context, actor, patientId, params, query }) =>
       runPatientTransaction(context, patientId, ({ database, announceChange }) => {
         announceChange('alerts');
-        return reviewAlert(database, params.id, actor.userId);
+        return reviewAlert(database, params.id, actor.userId, query.createdAt);
       }),
   }),
 ];

@@ -105,13 +105,19 @@ export function acknowledgeAlert(database: Database, alertId: string, seenCreate
   );
 }
 
-/** Keeps the first reviewer. */
-export function reviewAlert(database: Database, alertId: string, staffId: string) {
+/** Keeps the first reviewer, and leaves an alert that was raised again after `seenCreatedAt`. */
+export function reviewAlert(
+  database: Database,
+  alertId: string,
+  staffId: string,
+  seenCreatedAt = 'infinity'
+) {
   return writeAlert(
     database,
     `UPDATE alerts
-        SET reviewed_at = coalesce(reviewed_at, now()), reviewed_by = coalesce(reviewed_by, $2)
+        SET reviewed_at = coalesce(reviewed_at, CASE WHEN created_at <= $3 THEN now() END),
+            reviewed_by = coalesce(reviewed_by, CASE WHEN created_at <= $3 THEN $2::uuid END)
       WHERE id = $1`,
-    [alertId, staffId]
+    [alertId, staffId, seenCreatedAt]
   );
 }

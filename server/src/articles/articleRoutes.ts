@@ -70,6 +70,7 @@ export const articleRoutes = [
     path: '/articles/:id/published',
     summary: 'Publish or unpublish an article',
     body: z.object({ published: z.boolean() }),
+    describeChange: ({ body }) => (body.published ? 'Publish an article' : 'Unpublish an article'),
     async handle({ context, clinicId, params, body }) {
       const article = await setArticlePublished(context.pool, clinicId, params.id, body.published);
       return announceArticle(context, clinicId, article);

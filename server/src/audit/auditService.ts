@@ -1,36 +1,43 @@
 import type { PartialGrant } from '../access/policy';
-import type { Database } from '../db/query';
 import { ApiError } from '../http/errors';
 import type { Route } from '../http/route';
 import { deleteAuditEntry, insertAuditEntry } from './auditQueries';
 
-function describeRequest(route: Route, patientId: string | null) {
+type ValidatedRequest = Parameters<Route['handle']>[0] & PartialGrant;
+
+function describeRequest(route: Route, request: ValidatedRequest) {
   if (route.auditView) return { action: 'viewed', description: route.auditView } as const;
-  if (route.method !== 'GET') return { action: 'changed', description: route.summary } as const;
-  return patientId ? ({ action: 'viewed', description: 'Patient record' } as const) : undefined;
+  if (route.method !== 'GET') {
+    return {
+      action: 'changed',
+      description: route.describeChange?.(request) ?? route.summary,
+    } as const;
+  }
+  return request.patientId
+    ? ({ action: 'viewed', description: 'Patient record' } as const)
+    : undefined;
 }
 
 /**
- * Runs `handle` and, for staff, records it in the audit trail. The entry is written first, so a
- * crash cannot leave a change unrecorded; it is removed when the change is refused.
+ * Handles a request and, for staff, records it in the audit trail. The entry is written first, so
+ * a crash cannot leave a change unrecorded; it is removed when the change is refused.
  */
-export async function runAudited<Result>(
-  database: Database,
-  route: Route,
-  { actor, clinicId, patientId }: PartialGrant,
-  handle: () => Promise<Result>
-): Promise<Result> {
-  if (actor?.role !== 'clinician' || !clinicId) return handle();
-  const request = describeRequest(route, patientId ?? null);
-  if (!request) return handle();
+export async function handleAudited(route: Route, request: ValidatedRequest): Promise<unknown> {
+  const { context, actor, clinicId, patientId = null } = request;
+  const activity = actor?.role === 'clinician' && describeRequest(route, request);
+  if (!activity || !clinicId) return route.handle(request);
 
-  const entry = { ...request, clinicId, staffId: actor.userId, patientId: patientId ?? null };
-  const entryId = await insertAuditEntry(database, entry);
+  const entryId = await insertAuditEntry(context.pool, {
+    ...activity,
+    clinicId,
+    staffId: actor.userId,
+    patientId,
+  });
   try {
-    return await handle();
+    return await route.handle(request);
   } catch (error) {
-    if (entryId && entry.action === 'changed' && error instanceof ApiError)
-      await deleteAuditEntry(database, entryId);
+    const isRefusedChange = activity.action === 'changed' && error instanceof ApiError;
+    if (entryId && isRefusedChange) await deleteAuditEntry(context.pool, entryId);
     throw error;
   }
 }

@@ -14,26 +14,19 @@ import {
   selectUserLinks,
 } from './exportQueries';
 
-/** The archive is built in memory, so it holds the newest photos up to this total size. */
-export const MAX_PHOTO_BYTES = 100_000_000;
-
-/** Adds the photos that fit, and returns every photo with its `path` in the archive or `null`. */
-async function addPhotos(archive: ZipFile, { database, user, formatter }: DownloadSource) {
-  let totalBytes = 0;
-  const photos = (await selectStoredPhotos(database, user.id)).map((photo) => {
-    totalBytes += photo.byteCount;
-    return { ...photo, path: totalBytes <= MAX_PHOTO_BYTES ? `photos/${photo.id}.jpg` : null };
-  });
-
-  const omittedLines: string[] = [];
-  for (const { id, path, uploadedAt } of photos) {
-    if (path) archive.addBuffer(await selectFileContent(database, id), path, { compress: false });
-    else omittedLines.push(`${uploadedAt} ${id}`);
-  }
-  if (omittedLines.length > 0) {
-    const notice = formatter.translateReport('omittedPhotos', { megabytes: MAX_PHOTO_BYTES / 1e6 });
-    const text = [notice, '', ...omittedLines].join('\r\n');
-    archive.addBuffer(Buffer.from(text), 'photos-not-included.txt');
+/** Adds the photos and returns their paths. Each is read only when the download reaches it. */
+async function addPhotos(archive: ZipFile, { database, pool, user }: DownloadSource) {
+  const photos = (await selectStoredPhotos(database, user.id)).map((photo) => ({
+    ...photo,
+    path: `photos/${photo.id}.jpg`,
+  }));
+  for (const { id, path } of photos) {
+    archive.addReadStreamLazy(path, { compress: false }, (provideStream) => {
+      selectFileContent(pool, id).then(
+        (jpeg) => provideStream(null, Readable.from(jpeg)),
+        (error: Error) => (archive.outputStream as Readable).destroy(error)
+      );
+    });
   }
   return photos;
 }
@@ -56,7 +49,7 @@ async function addPatientData(archive: ZipFile, source: DownloadSource) {
 }
 
 /** Builds the ZIP archive of the caller's own data. A relative's holds nothing of the patient's. */
-export async function buildExportArchive(source: DownloadSource): Promise<Buffer> {
+export async function buildExportArchive(source: DownloadSource): Promise<NodeJS.ReadableStream> {
   const { database, user, collectItems } = source;
   const archive = new ZipFile();
   const data = {
@@ -72,5 +65,5 @@ export async function buildExportArchive(source: DownloadSource): Promise<Buffer
   };
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
   archive.end();
-  return Buffer.concat(await Readable.from(archive.outputStream).toArray());
+  return archive.outputStream;
 }

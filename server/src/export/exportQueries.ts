@@ -2,10 +2,9 @@ import type { ConsultMessage, FamilyLink, PageQuery } from '@cleartide/core';
 import { queryRows, type Database } from '../db/query';
 import { loadPage } from '../http/paging';
 
-export interface StoredPhoto {
+interface StoredPhoto {
   id: string;
   uploadedAt: string;
-  byteCount: number;
 }
 
 type ExportedLink = Pick<
@@ -57,7 +56,7 @@ export function selectSentMessagePage(database: Database, familyUserId: string, 
 export function selectStoredPhotos(database: Database, patientId: string) {
   return queryRows<StoredPhoto>(
     database,
-    `SELECT id, created_at AS "uploadedAt", octet_length(jpeg) AS "byteCount"
+    `SELECT id, created_at AS "uploadedAt"
        FROM files WHERE patient_id = $1 ORDER BY created_at DESC, id DESC`,
     [patientId]
   );

@@ -1,7 +1,7 @@
 import { idSchema } from '@cleartide/core';
 import { z } from 'zod';
 import { authorizeRequest } from '../access/authorize';
-import { runAudited } from '../audit/auditService';
+import { handleAudited } from '../audit/auditService';
 import { ApiError, parseInput } from './errors';
 import type { RequestInfo, Route } from './route';
 
@@ -52,10 +52,9 @@ export async function executeRoute(route: Route, request: RawRequest): Promise<u
 
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw new ApiError('not_found');
+  const grantedRequest = { context, formatter, clientAddress, ...grant, params: params?.data };
+  await route.checkResource?.(grantedRequest);
   const query = route.query && parseInput(route.query, request.query, formatter);
   const body = route.body && parseInput(route.body, await readBody(route, request), formatter);
-
-  return runAudited(context.pool, route, grant, () =>
-    route.handle({ context, formatter, clientAddress, ...grant, params: params?.data, query, body })
-  );
+  return handleAudited(route, { ...grantedRequest, query, body });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pipeline } from 'node:stream/promises';
 import { SERVER_TIME_HEADER } from '@cleartide/core';
 import cors from 'cors';
 import express, { type ErrorRequestHandler, type RequestHandler, type Response } from 'express';
@@ -54,7 +55,13 @@ function createRouteHandler(context: ServerContext, route: Route): RequestHandle
     setApiHeaders(response);
     if (reply instanceof FileReply) {
       if (reply.fileName) response.attachment(reply.fileName);
-      response.type(route.reply as string).send(reply.content);
+      response.type(route.reply as string);
+      if (Buffer.isBuffer(reply.content)) response.send(reply.content);
+      // A failure destroys the connection, which is how the client learns of it.
+      else
+        await pipeline(reply.content, response).catch((error: unknown) =>
+          context.logger.warn({ error }, 'download interrupted')
+        );
     } else if (reply instanceof StatusReply) {
       response.status(reply.status).json(reply.body);
     } else {

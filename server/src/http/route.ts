@@ -15,7 +15,7 @@ export class StatusReply<Body> {
 export class FileReply {
   /** With a `fileName`, the reply is a download. */
   constructor(
-    readonly content: Buffer,
+    readonly content: Buffer | NodeJS.ReadableStream,
     readonly fileName?: string
   ) {}
 }
@@ -31,13 +31,16 @@ export interface RequestInfo {
 interface RouteDefinition<RouteAction extends Action, Params, Query, Body, Reply> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
-  /** For the OpenAPI file, and for the audit entry of a change by staff. */
   summary: string;
   action: RouteAction;
   /** What the audit trail says that staff viewed. It also marks a POST as a view. */
   auditView?: string;
   /** Returns the patient who owns the resource `:id`. Otherwise `patientId` names the patient. */
   findPatientId?: (database: Database, id: string) => Promise<string | undefined>;
+  /** What the audit trail says that staff changed; `summary` by default. */
+  describeChange?(input: { params: Params; body: Body }): string;
+  /** Refuses a resource that no body could make acceptable. It runs before the body is validated. */
+  checkResource?(request: RequestInfo & Grant<RouteAction> & { params: Params }): Promise<unknown>;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

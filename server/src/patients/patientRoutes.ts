@@ -5,9 +5,11 @@ import {
   profileInputSchema,
   profilePatchSchema,
   thresholdSchema,
+  type ThresholdMetric,
 } from '@cleartide/core';
 import { z } from 'zod';
 import { parseInput } from '../http/errors';
+import { englishFormatter } from '../http/requestLanguage';
 import { defineRoute } from '../http/route';
 import { findPatientIdInPath, idParamsSchema } from '../http/routeParts';
 import { getThreshold, selectProfile } from './patientQueries';
@@ -23,6 +25,8 @@ const thresholdRoute = {
 } as const;
 
 const limitSchema = z.number().nullish().describe('null removes the limit; omit it to keep it.');
+
+const getMetricName = (metric: ThresholdMetric) => englishFormatter.translate(`measure.${metric}`);
 
 export const patientRoutes = [
   defineRoute({
@@ -75,6 +79,7 @@ export const patientRoutes = [
     method: 'PUT',
     summary: 'Set alert limits',
     body: z.object({ low: limitSchema, high: limitSchema }),
+    describeChange: ({ params }) => `Set alert limits: ${getMetricName(params.metric)}`,
     handle: ({ context, patientId, params: { metric }, body, formatter }) =>
       runPatientTransaction(context, patientId, (transaction) => {
         const current = getThreshold(patientId, metric, transaction.patient.thresholds);
@@ -86,6 +91,7 @@ export const patientRoutes = [
     ...thresholdRoute,
     method: 'DELETE',
     summary: 'Reset alert limits to the default',
+    describeChange: ({ params }) => `Reset alert limits: ${getMetricName(params.metric)}`,
     handle: ({ context, patientId, params }) =>
       runPatientTransaction(context, patientId, (transaction) =>
         setThreshold(transaction, params.metric, null)

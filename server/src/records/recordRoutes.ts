@@ -21,7 +21,13 @@ import { defineRoute, StatusReply } from '../http/route';
 import { idParamsSchema } from '../http/routeParts';
 import { runPatientTransaction } from '../patients/patientTransaction';
 import { selectDailyUfPage, selectRecord, selectRecordPage } from './recordQueries';
-import { createRecord, deleteRecord, editRecord, setLabPhoto } from './recordService';
+import {
+  createRecord,
+  deleteRecord,
+  editRecord,
+  requireManualRecord,
+  setLabPhoto,
+} from './recordService';
 
 const deleteQuerySchema = z.object({
   // An unescaped "+" of a UTC offset arrives as a space.
@@ -80,6 +86,9 @@ function defineRecordRoutes(
       method: 'PUT',
       summary: `Replace ${noun}`,
       action: 'actAsPatient',
+      // A machine session's own volumes are out of range for a manual exchange, which would hide the real cause.
+      checkResource: ({ context, patientId, params }) =>
+        requireManualRecord(context.pool, kind, patientId, params.id),
       body: inputSchema,
       handle: ({ context, patientId, body }) =>
         runPatientTransaction(context, patientId, (transaction) =>

@@ -25,6 +25,8 @@ const limitConcurrency = pLimit(MAX_CONCURRENT_DOWNLOADS);
 export interface DownloadSource {
   /** A read-only snapshot, so that a record edited between two pages is listed exactly once. */
   database: Database;
+  /** For what is read after the snapshot has ended. */
+  pool: Database;
   actor: Actor;
   user: User;
   /** In the language of the request and the units of the caller. */
@@ -45,10 +47,10 @@ function createBoundedCollector(): typeof collectPages {
 }
 
 /** Builds a report or an export within the rate, concurrency and size limits that they share. */
-export async function buildDownload(
+export async function buildDownload<Content>(
   { context, actor, formatter: { language } }: RequestInfo & { actor: Actor },
-  buildContent: (source: DownloadSource) => Promise<Buffer>
-): Promise<Buffer> {
+  buildContent: (source: DownloadSource) => Promise<Content>
+): Promise<Content> {
   await context.rateLimits.countAttempt('reportsByUser', actor.userId);
   return limitConcurrency(() =>
     runTransaction(context.pool, async (database) => {
@@ -56,7 +58,7 @@ export async function buildDownload(
       const user = await selectUser(database, actor.userId);
       const formatter = createReportFormatter(language, user.units);
       const collectItems = createBoundedCollector();
-      return buildContent({ database, actor, user, formatter, collectItems });
+      return buildContent({ database, pool: context.pool, actor, user, formatter, collectItems });
     })
   );
 }

@@ -31,7 +31,9 @@ const CHARTS: { name: Measure | VitalChart; measures: readonly Measure[] }[] = [
 function TrendGrid({ records, range }: { records: PatientRecords; range: DayRange }) {
   const { profile } = usePatient();
   const charts = CHARTS.map(({ name, measures }) => {
-    const trends = measures.map((measure) => buildTrend(measure, records, range, profile));
+    const trends = measures.map((measure) =>
+      buildTrend(measure, records, range, profile, range.to)
+    );
     return {
       name,
       trends,

@@ -81,8 +81,6 @@ export const en = {
   recordType: { vitals: 'Vitals', exchanges: 'Exchange', labs: 'Lab' },
   source: { manual: 'Manual', machine: 'Machine' },
   solution: { glucose: 'Glucose', icodextrin: 'Icodextrin', aminoAcid: 'Amino acid' },
-  omittedPhotos:
-    'One download holds up to {{megabytes}} MB of photos, newest first. The older photos listed below did not fit. They are still stored, and you can open them in Cleartide from their lab result or message.',
 };
 
 export type ReportMessages = typeof en;

@@ -87,6 +87,4 @@ export const es: ReportMessages = {
   recordType: { vitals: 'Constantes', exchanges: 'Intercambio', labs: 'Análisis' },
   source: { manual: 'Manual', machine: 'Máquina' },
   solution: { glucose: 'Glucosa', icodextrin: 'Icodextrina', aminoAcid: 'Aminoácidos' },
-  omittedPhotos:
-    'Una descarga incluye hasta {{megabytes}} MB de fotos, empezando por las más recientes. Las fotos más antiguas de esta lista no cupieron. Siguen guardadas y puede abrirlas en Cleartide desde su análisis o mensaje.',
 };

@@ -75,6 +75,4 @@ export const zh: ReportMessages = {
   recordType: { vitals: '体征', exchanges: '换液', labs: '化验' },
   source: { manual: '手动', machine: '机器' },
   solution: { glucose: '葡萄糖', icodextrin: '艾考糊精', aminoAcid: '氨基酸' },
-  omittedPhotos:
-    '每次下载最多包含 {{megabytes}} MB 的照片，较新的优先。下列较早的照片未能包含在内。它们仍然保存着，您可以在 Cleartide 中通过相应的化验结果或消息打开。',
 };
