@@ -13,6 +13,8 @@ export default {
     extend: {
       colors,
       borderRadius,
+      // On phones NativeWind adds a width of this name, which would turn the colour into a border.
+      borderWidth: { hairline: undefined },
       spacing,
       fontFamily: {
         regular: 'OpenRunde-Regular',

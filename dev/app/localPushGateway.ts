@@ -9,9 +9,11 @@ export function createLocalPushGateway(): PushGateway {
   const listeners = new Set<(message: PushMessage) => void>();
   const deliverPush = (alertId: string) => listeners.forEach((listener) => listener({ alertId }));
   window.triggerPush = deliverPush;
+  let unregister: (() => void) | undefined;
 
   return {
     register({ serverUrl, getAccessToken }) {
+      unregister?.();
       const socket = io(serverUrl, {
         auth: (sendAuth) => sendAuth({ token: getAccessToken() }),
         transports: ['websocket'],
@@ -20,10 +22,11 @@ export function createLocalPushGateway(): PushGateway {
       socket.on('alert:new', (alert: Alert) => deliverPush(alert.id));
       // A socket that was refused for an expired token does not reconnect by itself.
       const timer = setInterval(() => socket.active || socket.connect(), RECONNECT_DELAY_MS);
-      return () => {
+      unregister = () => {
         clearInterval(timer);
         socket.disconnect();
       };
+      return unregister;
     },
     onReceive(listener) {
       listeners.add(listener);

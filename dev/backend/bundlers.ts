@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { EXPO_ENVIRONMENT } from '../expoExport';
 
 export interface Bundler {
   name: string;
@@ -67,10 +68,7 @@ export function startAppBundler(port: number, serverUrl: string): Bundler {
     commandArguments: ['start', '--web', '--localhost', '--port', String(port)],
     environment: {
       EXPO_PUBLIC_API_URL: serverUrl,
-      // These three keep Expo from downloading its DevTools and from calling its services.
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_ENVIRONMENT,
       // Expo disables file watching when CI is set.
       CI: undefined,
     },

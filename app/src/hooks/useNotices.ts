@@ -10,7 +10,8 @@ import { useAccount, usePatient, useServices } from './contexts';
 export function useNotices(): void {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { notices, pushGateway, serverUrl } = useServices().platform;
+  const { platform, session } = useServices();
+  const { notices, pushGateway, serverUrl } = platform;
   const { socket, getAccessToken } = useAccount();
   const { isPatient } = usePatient();
 
@@ -33,10 +34,17 @@ export function useNotices(): void {
     const cleanups = [
       pushGateway.onReceive((message) => showAlertNotice(message)),
       pushGateway.onOpen(({ alertId }) => openTarget({ type: 'alert', alertId })),
-      pushGateway.register({ serverUrl, getAccessToken }),
     ];
     return () => cleanups.forEach((cleanup) => cleanup());
-  }, [pushGateway, serverUrl, getAccessToken]);
+  }, [pushGateway]);
+
+  useEffect(() => {
+    const unregister = pushGateway?.register({ serverUrl, getAccessToken });
+    return () => {
+      // Android also unmounts the app when it is closed, and pushes must go on then.
+      if (session.store.getState().status === 'signedOut') unregister?.();
+    };
+  }, [pushGateway, serverUrl, getAccessToken, session]);
 
   // Without a gateway, the socket still delivers for a short while after the app leaves the screen.
   useEffect(() => {

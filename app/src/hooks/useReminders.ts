@@ -48,5 +48,4 @@ export function useReminderSchedule(): void {
     () => void updateSchedule(),
     [areRemindersOn, permission, plan, sessions, language, today, offsetMinutes]
   );
-  useEffect(() => () => void notices.replaceSchedule([]), [notices]);
 }

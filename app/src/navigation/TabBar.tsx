@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { CountBadge, Text } from '../components/ui';
 import { useCareRecords } from '../hooks/queries/useCareRecords';
 import { useUnreadCount } from '../hooks/queries/useMessages';
@@ -16,6 +16,9 @@ import {
 } from '../theme/icons';
 import { TONES } from '../theme/tones';
 import type { TabParams } from './routes';
+
+/** iOS has no tab trait, so VoiceOver would not say that a tab can be tapped. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<keyof TabParams, Icon> = {
   Home: HouseIcon,
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             aria-label={unreadCount > 0 ? t('tabs.withUnread', { label, unreadCount }) : label}
             onPress={() => navigation.navigate(route.name, route.params)}

@@ -66,8 +66,6 @@ export function createApi(send: SendRequest) {
         url: '/files',
         params: { patientId },
         data,
-        // On Android, axios otherwise labels the body as URL-encoded.
-        headers: { 'Content-Type': 'multipart/form-data' },
         timeout: TRANSFER_TIMEOUT_MS,
       }),
     downloadImage: (fileId: string) =>

@@ -21,7 +21,7 @@ export type SessionState =
   | { status: 'signedIn'; account: Account };
 
 export function createSessionStore(dependencies: AccountDependencies) {
-  const { secureStore, deviceStore } = dependencies.platform;
+  const { secureStore, deviceStore, notices } = dependencies.platform;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
 
   const saveCredentials = (credentials: SignInResult) =>
@@ -32,6 +32,7 @@ export function createSessionStore(dependencies: AccountDependencies) {
     const state = store.getState();
     deviceStore.remove(SIGNED_IN_KEY);
     secureStore.removeItem(CREDENTIALS_KEY).catch(() => undefined);
+    void notices.replaceSchedule([]);
     store.setState({ status: 'signedOut', wasEndedByServer }, true);
     if (state.status === 'signedIn') {
       state.account.close();

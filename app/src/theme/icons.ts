@@ -1,5 +1,4 @@
 // One import per icon: importing from the package root would bundle all of them.
-export { default as ActivityIcon } from 'lucide-react-native/icons/activity';
 export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';

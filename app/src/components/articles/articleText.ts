@@ -1,4 +1,4 @@
-import type { Article } from '@cleartide/core';
+import type { Article, Language } from '@cleartide/core';
 import { colors } from '@cleartide/core/tokens';
 
 const BASE_FONT_SIZE = 18;
@@ -22,11 +22,10 @@ function escapeHtml(text: string): string {
 /** Wraps an article in a document whose content security policy allows no script and no remote load. */
 export function buildArticleDocument(
   { title, bodyHtml }: Article,
-  byline: string,
-  fontScale: number
+  { byline, language, fontScale }: { byline: string; language: Language; fontScale: number }
 ): string {
   return `<!doctype html>
-<html>
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">

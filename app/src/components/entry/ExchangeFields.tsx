@@ -9,6 +9,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import { TriangleAlertIcon } from '../../theme/icons';
@@ -26,6 +27,8 @@ export function LiveUf() {
     'value' in fill && 'value' in drain
       ? computeUf({ fillMl: fill.value, drainMl: drain.value })
       : undefined;
+  const ufText = ufMl === undefined ? undefined : formatUf(ufMl);
+  useAnnouncement(ufText);
   const tone = ufMl !== undefined && ufMl < 0 ? 'warning' : 'primary';
   return (
     <Card tone={tone} className="gap-0.5 py-3">
@@ -34,7 +37,7 @@ export function LiveUf() {
           {t('exchange.uf')}
         </Text>
         <Text variant="heading" aria-live="polite">
-          {ufMl === undefined ? '–' : formatUf(ufMl)}
+          {ufText ?? '–'}
         </Text>
       </Row>
       <Text variant="caption" tone="muted">

@@ -32,7 +32,7 @@ export function TrendCard({ kind, title, measure, secondMeasure }: TrendCardProp
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
   const trends = useMemo((): ChartTrends | undefined => {
     const [first, ...others] = (secondMeasure ? [measure, secondMeasure] : [measure])
-      .map((lineMeasure) => buildTrend(lineMeasure, { [kind]: records }, range, profile))
+      .map((lineMeasure) => buildTrend(lineMeasure, { [kind]: records }, range, profile, range.to))
       .filter(({ points }) => points.length > 0);
     return first && [first, ...others];
   }, [measure, secondMeasure, kind, records, range, profile]);
@@ -77,6 +77,11 @@ export function TrendCard({ kind, title, measure, secondMeasure }: TrendCardProp
       {trends?.map((trend) => (
         <TrendStatistics key={trend.measure} trend={trend} isNamed={secondMeasure !== undefined} />
       ))}
+      {measure === 'dailyUf' && trends && trends[0].points.length > 1 && (
+        <Text variant="caption" tone="muted">
+          {t('trend.fullDaysOnly')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { usePatient } from '../../hooks/contexts';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import { CHART_THEME, REFERENCE_LINE_STYLES } from '../../theme/chart';
 import { Text } from '../ui';
@@ -46,12 +47,18 @@ function buildChartModel(trends: ChartTrends, range: DayRange, formatter: Format
   const values = rows
     .flatMap(({ first, second }) => [first, second])
     .filter((value) => value !== null);
+  const yDomain = getValueDomain([...values, ...referenceLines.map(({ y }) => y)]);
   return {
-    rows,
+    // chart-kit ignores a tap nearest to a gap, so an invisible series has a value in every row.
+    rows: rows.map((row) => ({ ...row, tapTarget: yDomain.min })),
     referenceLines,
-    yDomain: getValueDomain([...values, ...referenceLines.map(({ y }) => y)]),
+    yDomain,
     dayLabels: new Map(listDays(range).map((day) => [day, formatter.formatShortDate(day)])),
   };
+}
+
+function renderSelectedDot({ x, y, seriesKey }: LineChartDotRenderProps) {
+  return seriesKey === 'tapTarget' ? null : <Circle cx={x} cy={y} r={6} fill={colors.foreground} />;
 }
 
 export function TrendChart({
@@ -84,6 +91,7 @@ export function TrendChart({
     dataIndex,
     seriesKey,
   }: LineChartDotRenderProps<ChartRow>) {
+    if (seriesKey === 'tapTarget') return null;
     const neighbours = [rows[dataIndex - 1], rows[dataIndex + 1]];
     const isIsolated = neighbours.every((row) => row?.[seriesKey as keyof ChartRow] === null);
     const isShown = isBarChart
@@ -95,11 +103,17 @@ export function TrendChart({
   const stroke = isBarChart
     ? ({ strokeWidth: (width * BAR_COVERAGE) / dayLabels.size, strokeLinecap: 'butt' } as const)
     : { strokeWidth: 2.5 };
-  const selectedIndex = tappedRow ? rows.indexOf(tappedRow) : -1;
+  const selectedIndex = rows.findIndex((row) => row === tappedRow);
   const selection = rows[selectedIndex];
   const selectedValues = [selection?.first, selection?.second]
     .flatMap((value) => value ?? [])
-    .map((value) => formatter.formatNumber(value));
+    .map((value) =>
+      isBarChart ? formatter.formatValue(measure, value) : formatter.formatNumber(value)
+    );
+  const selectionText =
+    selection?.time &&
+    `${formatter.formatDateTime(selection.time, today)}: ${selectedValues.join('/')} ${formatter.getUnit(measure, labUnit)}`;
+  useAnnouncement(selectionText);
 
   return (
     <View className="-mx-2 gap-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -115,6 +129,7 @@ export function TrendChart({
                 color: colors[isBarChart ? 'warning-text' : 'accent-text'],
                 ...stroke,
               },
+              { yKey: 'tapTarget', strokeOpacity: 0 },
             ]}
             width={width}
             height={CHART_HEIGHT}
@@ -128,6 +143,7 @@ export function TrendChart({
             yDomain={yDomain}
             referenceLines={referenceLines}
             renderDot={renderDot}
+            renderActiveDot={renderSelectedDot}
             formatXLabel={(x) => dayLabels.get(getDayAtOffset(Number(x), 0)) ?? ''}
             formatYLabel={(value) => formatter.formatNumber(Number(value.toFixed(2)))}
             selectedIndex={selectedIndex}
@@ -146,9 +162,7 @@ export function TrendChart({
         aria-live="polite"
         className="text-center"
       >
-        {selection?.time
-          ? `${formatter.formatDateTime(selection.time, today)}: ${selectedValues.join('/')} ${formatter.getUnit(measure, labUnit)}`
-          : t('trend.tapHint')}
+        {selectionText ?? t('trend.tapHint')}
       </Text>
     </View>
   );

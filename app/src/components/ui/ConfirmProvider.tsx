@@ -1,5 +1,4 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
-import { Keyboard } from 'react-native';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { useTranslate } from '../../i18n/hooks';
 import { Button } from './Button';
@@ -24,10 +23,11 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     Question & { resolve: (isConfirmed: boolean) => void }
   >();
 
-  const askQuestion = useCallback((newQuestion: Question) => {
-    Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => setQuestion({ ...newQuestion, resolve }));
-  }, []);
+  const askQuestion = useCallback(
+    (newQuestion: Question) =>
+      new Promise<boolean>((resolve) => setQuestion({ ...newQuestion, resolve })),
+    []
+  );
 
   function answerQuestion(isConfirmed: boolean) {
     setQuestion(undefined);

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from './Text';
 
@@ -10,6 +10,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<{ title: string; onDismiss: () => void }>) {
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

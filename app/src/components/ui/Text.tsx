@@ -1,6 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TONES, type Tone } from '../../theme/tones';
 
+/** Beyond this, the docked bars would leave a small phone no room for an urgent alert. */
+export const MAX_FONT_SCALE = 2;
+
 const VARIANT_CLASSES = {
   figure: 'text-figure font-bold',
   title: 'text-title font-bold',
@@ -23,6 +26,7 @@ export function Text({ variant = 'body', tone = 'neutral', className = '', ...pr
   const colorClass = tone === 'inverse' ? 'text-page' : TONES[tone].text;
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${colorClass} max-w-full ${className}`}
       {...props}
     />

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 import type { Icon } from '../../theme/icons';
 import { Field, getOutlineClass, type FieldProps } from './Field';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   unit?: string;
@@ -43,6 +43,7 @@ export function TextBox({
         placeholderTextColor={colors.muted}
         selectionColor={colors.primary}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

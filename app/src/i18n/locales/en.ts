@@ -237,6 +237,7 @@ export const en = {
     days: '{{days}} days',
     chartLabel: '{{title}} chart, last {{days}} days',
     empty: 'Nothing in the last {{days}} days',
+    fullDaysOnly: 'Average and range leave out today, which is not over.',
     tapHint: 'Tap the chart to see a value',
     latest: 'Latest',
     average: 'Average',

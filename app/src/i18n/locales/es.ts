@@ -254,6 +254,7 @@ export const es: AppMessages = {
     days: '{{days}} días',
     chartLabel: 'Gráfico de {{title}}, últimos {{days}} días',
     empty: 'Nada en los últimos {{days}} días',
+    fullDaysOnly: 'La media y el rango no incluyen hoy, que aún no ha terminado.',
     tapHint: 'Toque el gráfico para ver un valor',
     latest: 'Último',
     average: 'Media',

@@ -231,6 +231,7 @@ export const zh: AppMessages = {
     days: '{{days}} 天',
     chartLabel: '{{title}}图表，最近 {{days}} 天',
     empty: '最近 {{days}} 天没有记录',
+    fullDaysOnly: '今天尚未结束，不计入平均值和范围。',
     tapHint: '点按图表查看数值',
     latest: '最新',
     average: '平均',

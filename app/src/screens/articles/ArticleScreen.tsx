@@ -9,7 +9,7 @@ import { BookmarkCheckIcon, BookmarkIcon, BookOpenIcon } from '../../theme/icons
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const t = useTranslate();
-  const { formatDate } = useFormatter();
+  const { language, formatDate } = useFormatter();
   const { HtmlView } = useServices().platform;
   const { outbox } = useAccount();
   const { fontScale } = useTextLayout();
@@ -42,7 +42,10 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
         />
       }
     >
-      <HtmlView title={title} html={buildArticleDocument(article, byline, fontScale)} />
+      <HtmlView
+        title={title}
+        html={buildArticleDocument(article, { byline, language, fontScale })}
+      />
     </Screen>
   );
 }

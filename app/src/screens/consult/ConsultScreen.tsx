@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallClinicButton } from '../../components/alerts/CallClinicButton';
 import { Composer } from '../../components/consult/Composer';
@@ -37,10 +37,27 @@ function useReadReceipt(messages: ThreadMessage[], isFocused: boolean) {
   useOnForeground(sendReceipt);
 }
 
+function EmergencyNote() {
+  const t = useTranslate();
+  const { isNarrow } = useTextLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // With large text there is no room for both the note and the keyboard.
+  if (isNarrow && isKeyboardVisible) return null;
+  return (
+    <View
+      className={`border-b border-hairline bg-card py-1 pl-gutter ${isNarrow ? 'pr-gutter' : 'flex-row items-center'}`}
+    >
+      <Text variant="caption" tone="muted" className={isNarrow ? 'flex-none' : 'flex-1'}>
+        {t('consult.emergencyNote')}
+      </Text>
+      <CallClinicButton variant="link" />
+    </View>
+  );
+}
+
 export function ConsultScreen() {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
-  const { isNarrow } = useTextLayout();
   const isFocused = useIsFocused();
   const { messages, query } = useMessages({ isPolling: isFocused });
   useReadReceipt(messages, isFocused);
@@ -51,14 +68,7 @@ export function ConsultScreen() {
       automaticOffset
       style={{ flex: 1, marginBottom: insets.bottom }}
     >
-      <View
-        className={`border-b border-hairline bg-card py-1 pl-gutter ${isNarrow ? 'pr-gutter' : 'flex-row items-center'}`}
-      >
-        <Text variant="caption" tone="muted" className={isNarrow ? 'flex-none' : 'flex-1'}>
-          {t('consult.emergencyNote')}
-        </Text>
-        <CallClinicButton variant="link" />
-      </View>
+      <EmergencyNote />
       {messages.length > 0 ? (
         <MessageList messages={messages} query={query} />
       ) : (

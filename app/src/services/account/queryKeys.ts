@@ -5,7 +5,7 @@ export const queryKeys = {
   user: ['user'],
   profile: ['profile'],
   records: (kind: RecordKind) => ['records', kind],
-  record: (id: string) => ['record', id],
+  record: (id: string) => ['records', 'byId', id],
   activeAlerts: ['alerts', 'active'],
   alertHistory: ['alerts', 'history'],
   careRecords: ['careRecords'],
