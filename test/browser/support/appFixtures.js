@@ -1,9 +1,15 @@
 import { expect } from '@playwright/test';
 import { serveWebExport } from '../../../dev/webExportServer';
-import { signIn } from './appPage';
+import { signIn, waitForCache } from './appPage';
+import { openConsole } from './consolePage';
 import { test as base } from './serverFixtures';
 
-const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  // Chromium treats a page that Playwright serves as public, and asks before it calls loopback.
+  permissions: ['local-network-access'],
+};
 
 /** An installed app needs no network to load, so its own files are served even while offline. */
 function serveAppFilesOffline(context, appUrl) {
@@ -46,7 +52,10 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.goto(appUrl);
-      if (account) await signIn(page, server, account.email);
+      if (account) {
+        await signIn(page, server, account.email);
+        await waitForCache(page);
+      }
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -55,4 +64,11 @@ export const test = base.extend({
 
   /** The app, signed in as `patient`. */
   app: async ({ openApp, patient }, use) => use(await openApp(patient)),
+
+  /** The console, signed in as the clinic's nurse. */
+  consolePage: async ({ browser, server, clinic }, use) => {
+    const page = await openConsole(browser, server, clinic.staff);
+    await use(page);
+    await page.context().close();
+  },
 });

@@ -93,3 +93,29 @@ export async function sendMessage(page, text) {
   await getField(page, 'Message').fill(text);
   await tapButton(page, 'Send');
 }
+
+/** Returns the keys of the signed-in account's offline cache. */
+export function listCacheKeys(page) {
+  return page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('cache.'))
+      .map(decodeURIComponent)
+  );
+}
+
+/** Waits until everything that the app keeps for offline use has been loaded. */
+export async function waitForCache(page) {
+  const names = [
+    'vitals',
+    'exchanges',
+    'labs',
+    'active',
+    'history',
+    'careRecords',
+    'articles',
+    'thread',
+  ];
+  await expect
+    .poll(() => listCacheKeys(page))
+    .toEqual(expect.arrayContaining(names.map((name) => expect.stringContaining(name))));
+}
