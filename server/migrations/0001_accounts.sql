@@ -51,6 +51,8 @@ CREATE TABLE patients (
   dry_weight_kg double precision NOT NULL,
   dry_weight_set_by text NOT NULL DEFAULT 'patient' CHECK (dry_weight_set_by IN ('patient', 'clinic')),
   time_zone text NOT NULL,
+  -- For the care team to call. It is not verified, so it is never used for sign-in or notices.
+  contact_phone text NOT NULL DEFAULT '',
   -- The clinic's overrides, [{metric, low, high}]. They are in this row so that locking the
   -- patient also reads them.
   thresholds jsonb NOT NULL DEFAULT '[]',

@@ -6,6 +6,8 @@ import type { BagStrength } from './bags';
 const MINUTES_PER_DAY = 24 * 60;
 /** How long before midnight an exchange planned for the next day can be done. */
 const EARLY_TOLERANCE_MINUTES = 120;
+/** A second exchange near one planned time is an extra when it is this far ahead of the next. */
+const MAX_LEAD_MINUTES = 180;
 const HABIT_WINDOW_MINUTES = 120;
 const HABIT_SAMPLE_SIZE = 5;
 /** About two weeks of exchanges. Older ones may follow another regimen. */
@@ -67,9 +69,14 @@ export function computePlanProgress(
 
   const doneIndexes = new Set<number>();
   let nextIndex = 0;
-  for (const clockTime of clockTimes) {
-    const maxIndex = plan.length - (clockTimes.length - doneIndexes.size);
-    const index = Math.min(Math.max(findNearestIndex(plan, clockTime), nextIndex), maxIndex);
+  for (const [position, clockTime] of clockTimes.entries()) {
+    const nearestIndex = findNearestIndex(plan, clockTime);
+    const maxIndex = plan.length - (clockTimes.length - position);
+    const index = Math.min(Math.max(nearestIndex, nextIndex), maxIndex);
+    const leadMinutes = getMinuteOfDay(plan[index]?.time ?? clockTime) - getMinuteOfDay(clockTime);
+    const isExtra =
+      index > nearestIndex && leadMinutes > MAX_LEAD_MINUTES && clockTimes.length < plan.length;
+    if (isExtra) continue;
     doneIndexes.add(index);
     nextIndex = index + 1;
   }

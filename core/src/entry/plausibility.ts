@@ -29,6 +29,22 @@ export function listExchangeWarnings(
   return listVolumeWarnings([fillMl, drainMl], formatter);
 }
 
+export function listWeightWarnings(
+  weightKg: number,
+  previousWeightKg: number,
+  { translate, formatMeasurement }: Formatter
+): string[] {
+  if (Math.abs(subtractExactly(weightKg, previousWeightKg)) <= MAX_PLAUSIBLE_WEIGHT_CHANGE_KG)
+    return [];
+  const weight = formatMeasurement('weight', weightKg);
+  return [
+    translate('unlikely.weight', {
+      weight,
+      previous: formatMeasurement('weight', previousWeightKg),
+    }),
+  ];
+}
+
 /** `previousWeightKg` is the last recorded weight, or else the dry weight. */
 export function listVitalsWarnings(
   { weightKg, glucoseMmol, urineMl }: Pick<VitalRecord, 'weightKg' | 'glucoseMmol' | 'urineMl'>,
@@ -37,14 +53,8 @@ export function listVitalsWarnings(
 ): string[] {
   const { translate, formatMeasurement } = formatter;
   const warnings = listVolumeWarnings([urineMl], formatter);
-  if (
-    weightKg !== null &&
-    Math.abs(subtractExactly(weightKg, previousWeightKg)) > MAX_PLAUSIBLE_WEIGHT_CHANGE_KG
-  ) {
-    const weight = formatMeasurement('weight', weightKg);
-    const previous = formatMeasurement('weight', previousWeightKg);
-    warnings.push(translate('unlikely.weight', { weight, previous }));
-  }
+  if (weightKg !== null)
+    warnings.push(...listWeightWarnings(weightKg, previousWeightKg, formatter));
   if (
     glucoseMmol !== null &&
     (glucoseMmol < PLAUSIBLE_GLUCOSE_MMOL.min || glucoseMmol > PLAUSIBLE_GLUCOSE_MMOL.max)

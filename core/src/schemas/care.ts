@@ -68,6 +68,7 @@ export const careRecordSchema = z.object({
   exchanges: z.array(plannedExchangeSchema).describe('Sorted by time.'),
   publishedAt: dateTimeSchema,
   withdrawnAt: dateTimeSchema.nullable().describe('Only staff are shown withdrawn records.'),
+  hasWithdrawnSuccessor: z.boolean().describe('A later record of the same type was withdrawn.'),
   read: z
     .boolean()
     .describe('Whether the caller has opened it; for staff, whether the patient has.'),

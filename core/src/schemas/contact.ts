@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { normalizeDigits } from '../entry/numberEntry';
 import { addProblem, reportProblem } from '../validation';
-import { createRequiredTextSchema } from './primitives';
+import { createRequiredTextSchema, createTextSchema } from './primitives';
 
 export const emailSchema = createRequiredTextSchema(254)
   .normalize('NFKC')
@@ -18,13 +18,16 @@ export const phoneSchema = createRequiredTextSchema(40).transform((text, context
   return String(phoneNumber.number);
 });
 
-/** A clinic's number is shown as written and only ever dialled, so a local number is valid. */
-export const clinicPhoneSchema = createRequiredTextSchema(40)
+/** A number that is shown as written and only ever dialled, so a local one is valid. It may be empty. */
+export const optionalDialledPhoneSchema = createTextSchema(40)
   .overwrite(normalizeDigits)
   .refine(
-    (phone) => /^\(?\+?[\d\s().-]+$/.test(phone) && phone.replace(/\D/g, '').length >= 3,
-    reportProblem({ reason: 'invalidClinicPhone' })
+    (phone) =>
+      phone === '' || (/^\(?\+?[\d\s().-]+$/.test(phone) && phone.replace(/\D/g, '').length >= 3),
+    reportProblem({ reason: 'invalidDialledPhone' })
   );
+
+export const clinicPhoneSchema = optionalDialledPhoneSchema.min(1);
 
 /** Returns the `tel:` URL of a number as written. "+44 (0)20" is dialled without the zero. */
 export function createPhoneUrl(phone: string): string {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addProblem, reportProblem } from '../validation';
 import { thresholdSchema } from './alerts';
+import { optionalDialledPhoneSchema } from './contact';
 import { dateSchema, pastDateSchema } from './dates';
 import { deviceLinkSchema } from './machines';
 import { accessCodeSchema, createRequiredTextSchema, idSchema, nameSchema } from './primitives';
@@ -31,6 +32,9 @@ export const profileShape = {
   dialysisStart: pastDateSchema,
   dryWeightKg: weightSchema,
   clinicCode: accessCodeSchema,
+  contactPhone: optionalDialledPhoneSchema
+    .optional()
+    .describe('For the care team to call. An empty string removes it.'),
 };
 
 export function checkProfileDates(
@@ -53,7 +57,7 @@ export const patientProfileSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
   email: z.string().nullable(),
-  phone: z.string().nullable(),
+  phone: z.string().nullable().describe('contactPhone, or else the number used to sign in.'),
   birthDate: dateSchema,
   sex: profileShape.sex,
   modality: profileShape.modality,

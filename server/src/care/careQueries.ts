@@ -14,6 +14,10 @@ function listColumns(readerSql: string): string {
   return `id, patient_id AS "patientId", type,
     (SELECT display_name FROM users WHERE users.id = author_id) AS "authorName",
     body, regimen, medications, exchanges, published_at AS "publishedAt", withdrawn_at AS "withdrawnAt",
+    EXISTS (SELECT FROM care_records AS later
+             WHERE later.patient_id = care_records.patient_id AND later.type = care_records.type
+               AND later.published_at > care_records.published_at
+               AND later.withdrawn_at IS NOT NULL) AS "hasWithdrawnSuccessor",
     EXISTS (SELECT FROM care_record_reads
              WHERE care_record_id = care_records.id AND user_id = ${readerSql}) AS read`;
 }
@@ -69,7 +73,21 @@ export function insertCareRecord(
   );
 }
 
-export function withdrawCareRecord(database: Database, id: string) {
+/** When `id` is the current prescription, marks the one that will take its place as unread. */
+async function markReinstatedPrescriptionUnread(database: Database, id: string) {
+  await executeStatement(
+    database,
+    `WITH newest AS (
+       SELECT array_agg(id ORDER BY published_at DESC, id DESC) AS ids FROM care_records
+        WHERE patient_id = (SELECT patient_id FROM care_records WHERE id = $1)
+          AND type = 'prescription' AND withdrawn_at IS NULL)
+     DELETE FROM care_record_reads USING newest WHERE ids[1] = $1 AND care_record_id = ids[2]`,
+    [id]
+  );
+}
+
+export async function withdrawCareRecord(database: Database, id: string) {
+  await markReinstatedPrescriptionUnread(database, id);
   return queryRow<CareRecord>(
     database,
     `UPDATE care_records SET withdrawn_at = coalesce(withdrawn_at, now()) WHERE id = $1

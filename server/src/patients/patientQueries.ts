@@ -12,6 +12,8 @@ import { executeStatement, queryRow, type Database } from '../db/query';
 import { selectCurrentMachineLink } from '../machines/machineQueries';
 import { getZoneOffsetMinutes } from './timeZones';
 
+export const PATIENT_PHONE_SQL = `coalesce(nullif(patients.contact_phone, ''), users.phone)`;
+
 /** `thresholds` holds only the clinic's overrides. */
 export interface LockedPatient extends AlertSettings {
   id: string;
@@ -45,7 +47,7 @@ export async function selectProfile(
 ): Promise<PatientProfile> {
   const row = await queryRow<Omit<PatientProfile, 'utcOffsetMinutes' | 'machine'>>(
     database,
-    `SELECT patients.id AS "userId", display_name AS "displayName", email, users.phone,
+    `SELECT patients.id AS "userId", display_name AS "displayName", email, ${PATIENT_PHONE_SQL} AS phone,
             birth_date AS "birthDate", sex, modality, dialysis_start AS "dialysisStart",
             dry_weight_kg AS "dryWeightKg", dry_weight_set_by AS "dryWeightSetBy",
             clinic_id AS "clinicId", clinic_id AS "careTeamId", clinics.name AS "clinicName",
@@ -72,8 +74,9 @@ export async function insertPatient(
 ) {
   const rowCount = await executeStatement(
     database,
-    `INSERT INTO patients (id, clinic_id, birth_date, sex, modality, dialysis_start, dry_weight_kg, time_zone)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (id) DO NOTHING`,
+    `INSERT INTO patients (id, clinic_id, birth_date, sex, modality, dialysis_start, dry_weight_kg,
+                           time_zone, contact_phone)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING`,
     [
       userId,
       clinicId,
@@ -83,6 +86,7 @@ export async function insertPatient(
       input.dialysisStart,
       input.dryWeightKg,
       input.timeZone,
+      input.contactPhone ?? '',
     ]
   );
   return rowCount === 1;
@@ -98,9 +102,17 @@ export async function updatePatientDetails(
     `UPDATE patients
         SET birth_date = coalesce($2, birth_date), sex = coalesce($3, sex),
             modality = coalesce($4, modality), dialysis_start = coalesce($5, dialysis_start),
-            time_zone = coalesce($6, time_zone)
+            time_zone = coalesce($6, time_zone), contact_phone = coalesce($7, contact_phone)
       WHERE id = $1`,
-    [patientId, patch.birthDate, patch.sex, patch.modality, patch.dialysisStart, patch.timeZone]
+    [
+      patientId,
+      patch.birthDate,
+      patch.sex,
+      patch.modality,
+      patch.dialysisStart,
+      patch.timeZone,
+      patch.contactPhone,
+    ]
   );
 }
 

@@ -1,6 +1,7 @@
 import type { PatientOverview } from '@cleartide/core';
 import { WAITING_SINCE_SQL } from '../consult/messageQueries';
 import { queryRows, type Database } from '../db/query';
+import { PATIENT_PHONE_SQL } from '../patients/patientQueries';
 import { getTodayInZone } from '../patients/timeZones';
 
 export interface PatientStatus extends Omit<PatientOverview, 'reasons'> {
@@ -26,7 +27,7 @@ export async function selectPatientStatuses(database: Database, clinicId: string
   const newestOfWeek = `measured_at > now() - interval '7 days' ORDER BY measured_at DESC LIMIT 1`;
   return queryRows<PatientStatus>(
     database,
-    `SELECT patients.id AS "patientId", display_name AS "displayName", email, phone,
+    `SELECT patients.id AS "patientId", display_name AS "displayName", email, ${PATIENT_PHONE_SQL} AS phone,
             birth_date AS "birthDate", modality, dry_weight_kg AS "dryWeightKg",
             closed_at IS NOT NULL AS closed, today, patients.created_at AS "joinedAt",
             greatest((SELECT max(measured_at) FROM vitals WHERE ${ofPatient}),

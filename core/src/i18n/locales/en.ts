@@ -131,7 +131,7 @@ export const en = {
     lowNotBelowHigh: 'The low limit must be below the high limit.',
     invalidEmail: 'Enter an e-mail address, such as name@example.org.',
     invalidPhone: 'Enter the number with its country code, such as +1 202 555 0142.',
-    invalidClinicPhone: 'Enter a phone number that patients can dial.',
+    invalidDialledPhone: 'Enter a phone number that can be dialled.',
     oneContact: 'Enter either an e-mail address or a phone number.',
     smsUnavailable: 'Codes cannot be sent by text message. Use your e-mail address.',
     signInCodeFormat: 'Enter the six digits of the code.',

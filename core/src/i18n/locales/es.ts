@@ -132,7 +132,7 @@ export const es: SharedMessages = {
     lowNotBelowHigh: 'El límite inferior debe ser menor que el superior.',
     invalidEmail: 'Escriba un correo, como nombre@example.org.',
     invalidPhone: 'Escriba el número con el prefijo del país, como +34 612 345 678.',
-    invalidClinicPhone: 'Escriba un teléfono al que puedan llamar los pacientes.',
+    invalidDialledPhone: 'Escriba un teléfono al que se pueda llamar.',
     oneContact: 'Escriba un correo o un número de teléfono.',
     smsUnavailable: 'No se pueden enviar códigos por SMS. Use su correo.',
     signInCodeFormat: 'Escriba las seis cifras del código.',

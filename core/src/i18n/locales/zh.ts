@@ -127,7 +127,7 @@ export const zh: SharedMessages = {
     lowNotBelowHigh: '下限必须低于上限。',
     invalidEmail: '请输入电子邮箱，如 name@example.org。',
     invalidPhone: '请输入带国家代码的号码，如 +86 131 2345 6789。',
-    invalidClinicPhone: '请输入患者可以拨打的电话号码。',
+    invalidDialledPhone: '请输入可以拨打的电话号码。',
     oneContact: '请输入电子邮箱或手机号码中的一项。',
     smsUnavailable: '无法通过短信发送验证码，请使用电子邮箱。',
     signInCodeFormat: '请输入六位数字验证码。',
