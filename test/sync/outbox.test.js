@@ -1,5 +1,6 @@
 import { createOutboxStore } from '../../app/src/store/outboxStore';
-import { buildVitals } from '../support/inputs';
+import { buildVitals, getTimeHoursAgo } from '../support/inputs';
+import { editRecord } from '../support/records';
 import { createMemoryStore } from './support/phone';
 import { setUpSyncScenario } from './support/syncScenario';
 
@@ -67,6 +68,45 @@ describe('a refused write', () => {
   });
 });
 
+test('discarding a refused edit does not send the edit that it blocked', async () => {
+  const { phone, patient } = scenario;
+  const record = await patient.post('/vitals', buildVitals({ pulse: 70 }));
+  for (const pulse of [999, 120])
+    phone.account.recordWrites.update('vitals', record, { ...record, pulse });
+  await phone.waitForOutbox(([write]) => write.rejection);
+  phone.account.recordWrites.discard(record.id);
+
+  saveVitals({ pulse: 80 });
+  await phone.waitForOutbox();
+  expect((await listStoredPulses()).sort()).toEqual([70, 80]);
+});
+
+test('a sent edit removes an earlier one that lost a conflict', async () => {
+  const { phone, patient, proxy } = scenario;
+  const record = await patient.post(
+    '/vitals',
+    buildVitals({ pulse: 70, updatedAt: getTimeHoursAgo(2) })
+  );
+  proxy.chooseFault = () => 'dropRequest';
+  phone.clockErrorMs = -HOUR_MS;
+  phone.account.recordWrites.update('vitals', record, { ...record, pulse: 130 });
+  const edited = await editRecord(patient, 'vitals', record, { pulse: 140 });
+  phone.account.recordWrites.update('vitals', edited, { ...record, pulse: 190 });
+
+  proxy.chooseFault = () => undefined;
+  await phone.waitForOutbox();
+  expect(await listStoredPulses()).toEqual([190]);
+});
+
+test('a failing setting does not delay a record', async () => {
+  const { phone, proxy } = scenario;
+  proxy.chooseFault = ({ url }) => (url === '/me' ? 500 : undefined);
+  phone.account.outbox.add('settings', { units: { weight: 'lb' } });
+  saveVitals({ pulse: 70 });
+  await phone.waitForOutbox((writes) => writes.length === 1);
+  expect(await listStoredPulses()).toEqual([70]);
+});
+
 describe('a wrong clock', () => {
   test('an hour slow can still edit', async () => {
     const { phone, patient } = scenario;
@@ -75,6 +115,15 @@ describe('a wrong clock', () => {
     phone.account.recordWrites.update('vitals', record, { ...record, pulse: 80 });
     await phone.waitForOutbox();
     expect(await listStoredPulses()).toEqual([80]);
+  });
+
+  test('that is corrected while offline is not corrected a second time', async () => {
+    const { phone } = scenario;
+    phone.clockErrorMs = HOUR_MS;
+    await phone.restart();
+    await phone.account.api.getUser();
+    phone.clockErrorMs = 0;
+    expect(Math.round((Date.now() - phone.clock.getNowMs()) / HOUR_MS)).toBeCloseTo(0);
   });
 
   test('an hour fast is corrected by one reply, also after a restart', async () => {

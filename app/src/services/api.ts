@@ -29,39 +29,49 @@ export type Api = ReturnType<typeof createApi>;
 type RecordVersion = Pick<PatientRecord, 'id' | 'updatedAt'>;
 
 /** The routes of a signed-in account. The server applies them to the caller's own or linked patient. */
-export function createApi(send: SendRequest) {
-  const get = <Reply>(url: string, params?: object) => send<Reply>({ url, params });
-  const post = <Reply>(url: string, data?: object) => send<Reply>({ method: 'POST', url, data });
-  const download = (url: string, params?: object) =>
-    send<ArrayBuffer>({ url, params, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS });
+export function createApi(sendRequest: SendRequest) {
+  const getJson = <Reply>(url: string, params?: object) => sendRequest<Reply>({ url, params });
+  const postJson = <Reply>(url: string, data?: object) =>
+    sendRequest<Reply>({ method: 'POST', url, data });
+  const downloadFile = (url: string, params?: object) =>
+    sendRequest<ArrayBuffer>({
+      url,
+      params,
+      responseType: 'arraybuffer',
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
 
   return {
-    getUser: () => get<User>('/me'),
-    updateUser: (data: UserPatch) => send<User>({ method: 'PATCH', url: '/me', data }),
-    closeAccount: () => send({ method: 'DELETE', url: '/me' }),
-    signOut: (timeout: number) => send({ method: 'POST', url: '/auth/sign-out', timeout }),
-    signOutOtherDevices: () => post('/auth/sign-out-others'),
+    getUser: () => getJson<User>('/me'),
+    updateUser: (data: UserPatch) => sendRequest<User>({ method: 'PATCH', url: '/me', data }),
+    closeAccount: () => sendRequest({ method: 'DELETE', url: '/me' }),
+    signOut: (timeout: number) => sendRequest({ method: 'POST', url: '/auth/sign-out', timeout }),
+    signOutOtherDevices: () => postJson('/auth/sign-out-others'),
 
-    getProfile: () => get<PatientProfile>('/profile'),
-    createProfile: (input: ProfileInput) => post<PatientProfile>('/profile', input),
+    getProfile: () => getJson<PatientProfile>('/profile'),
+    createProfile: (input: ProfileInput) => postJson<PatientProfile>('/profile', input),
     updateProfile: (data: ProfilePatch) =>
-      send<PatientProfile>({ method: 'PATCH', url: '/profile', data }),
+      sendRequest<PatientProfile>({ method: 'PATCH', url: '/profile', data }),
 
     listRecords: <Kind extends RecordKind>(kind: Kind, query: Partial<RecordQuery>) =>
-      get<Page<RecordByKind[Kind]>>(`/${kind}`, query),
+      getJson<Page<RecordByKind[Kind]>>(`/${kind}`, query),
     getRecord: <Kind extends RecordKind>(kind: Kind, id: string) =>
-      get<RecordByKind[Kind]>(`/${kind}/${encodeURIComponent(id)}`),
+      getJson<RecordByKind[Kind]>(`/${kind}/${encodeURIComponent(id)}`),
     createRecord: (kind: RecordKind, record: RecordVersion) =>
-      post<PatientRecord>(`/${kind}`, record),
+      postJson<PatientRecord>(`/${kind}`, record),
     updateRecord: (kind: RecordKind, data: RecordVersion) =>
-      send<PatientRecord>({ method: 'PUT', url: `/${kind}/${data.id}`, data }),
+      sendRequest<PatientRecord>({ method: 'PUT', url: `/${kind}/${data.id}`, data }),
     deleteRecord: (kind: RecordKind, { id, updatedAt }: RecordVersion) =>
-      send<PatientRecord>({ method: 'DELETE', url: `/${kind}/${id}`, params: { updatedAt } }),
+      sendRequest<PatientRecord>({
+        method: 'DELETE',
+        url: `/${kind}/${id}`,
+        params: { updatedAt },
+      }),
     setLabPhoto: (labIds: string[], photoFileId: string | null) =>
-      post<Page<LabResult>>('/lab-photos', { labIds, photoFileId }),
+      postJson<Page<LabResult>>('/lab-photos', { labIds, photoFileId }),
 
     uploadImage: (patientId: string, data: FormData) =>
-      send<{ id: string }>({
+      sendRequest<{ id: string }>({
         method: 'POST',
         url: '/files',
         params: { patientId },
@@ -69,31 +79,35 @@ export function createApi(send: SendRequest) {
         timeout: TRANSFER_TIMEOUT_MS,
       }),
     downloadImage: (fileId: string) =>
-      send<Blob>({ url: `/files/${fileId}`, responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS }),
+      sendRequest<Blob>({
+        url: `/files/${fileId}`,
+        responseType: 'blob',
+        timeout: TRANSFER_TIMEOUT_MS,
+      }),
     downloadReport: (format: ReportFormat, range: DayRange) =>
-      download(`/reports/${format}`, range),
-    downloadExport: () => download('/me/export'),
+      downloadFile(`/reports/${format}`, range),
+    downloadExport: () => downloadFile('/me/export'),
 
     listAlerts: (query: Partial<PageQuery> & { active?: boolean }) =>
-      get<Page<Alert>>('/alerts', query),
+      getJson<Page<Alert>>('/alerts', query),
     acknowledgeAlert: (id: string, createdAt: string) =>
-      send<Alert>({ method: 'POST', url: `/alerts/${id}/ack`, params: { createdAt } }),
+      sendRequest<Alert>({ method: 'POST', url: `/alerts/${id}/ack`, params: { createdAt } }),
 
-    listCareRecords: (query: PageQuery) => get<Page<CareRecord>>('/care-records', query),
-    markCareRecordRead: (id: string) => post(`/care-records/${id}/read`),
-    getLabel: (query: LabelQuery) => get<DrugLabel>('/labels', query),
+    listCareRecords: (query: PageQuery) => getJson<Page<CareRecord>>('/care-records', query),
+    markCareRecordRead: (id: string) => postJson(`/care-records/${id}/read`),
+    getLabel: (query: LabelQuery) => getJson<DrugLabel>('/labels', query),
 
-    listArticles: (query: PageQuery) => get<Page<Article>>('/articles', query),
+    listArticles: (query: PageQuery) => getJson<Page<Article>>('/articles', query),
     setBookmark: (id: string, bookmarked: boolean) =>
-      send({ method: 'PUT', url: `/articles/${id}/bookmark`, data: { bookmarked } }),
+      sendRequest({ method: 'PUT', url: `/articles/${id}/bookmark`, data: { bookmarked } }),
 
-    listMessages: (query: Partial<PageQuery>) => get<Page<ConsultMessage>>('/messages', query),
-    getUnreadCount: () => get<{ count: number }>('/messages/unread'),
-    markMessagesRead: (messageId: string) => post('/messages/read', { messageId }),
+    listMessages: (query: Partial<PageQuery>) => getJson<Page<ConsultMessage>>('/messages', query),
+    getUnreadCount: () => getJson<{ count: number }>('/messages/unread'),
+    markMessagesRead: (messageId: string) => postJson('/messages/read', { messageId }),
 
-    listFamilyLinks: (query: PageQuery) => get<Page<FamilyLink>>('/family/links', query),
-    createInvite: () => post<FamilyLink>('/family/invite'),
-    linkToPatient: (input: FamilyLinkInput) => post<FamilyLink>('/family/link', input),
-    endFamilyLink: (id: string) => send({ method: 'DELETE', url: `/family/links/${id}` }),
+    listFamilyLinks: (query: PageQuery) => getJson<Page<FamilyLink>>('/family/links', query),
+    createInvite: () => postJson<FamilyLink>('/family/invite'),
+    linkToPatient: (input: FamilyLinkInput) => postJson<FamilyLink>('/family/link', input),
+    endFamilyLink: (id: string) => sendRequest({ method: 'DELETE', url: `/family/links/${id}` }),
   };
 }

@@ -2,11 +2,11 @@ import type { Contact, SignInOptions, SignInResult } from '@cleartide/core';
 import type { SendRequest } from './http/httpClient';
 
 /** The routes that need no signed-in account. */
-export function createAuthApi(send: SendRequest) {
+export function createAuthApi(sendRequest: SendRequest) {
   return {
-    getSignInOptions: () => send<SignInOptions>({ url: '/auth/options' }),
-    requestCode: (data: Contact) => send({ method: 'POST', url: '/auth/otp/request', data }),
+    getSignInOptions: () => sendRequest<SignInOptions>({ url: '/auth/options' }),
+    requestCode: (data: Contact) => sendRequest({ method: 'POST', url: '/auth/otp/request', data }),
     verifyCode: (data: Contact & { code: string }) =>
-      send<SignInResult>({ method: 'POST', url: '/auth/otp/verify', data }),
+      sendRequest<SignInResult>({ method: 'POST', url: '/auth/otp/verify', data }),
   };
 }

@@ -1,4 +1,10 @@
-import { formatOffsetDateTime, getLocalDay, type Clock } from '@cleartide/core';
+import {
+  formatOffsetDateTime,
+  FUTURE_TOLERANCE_MS,
+  getLocalDay,
+  MINUTE_MS,
+  type Clock,
+} from '@cleartide/core';
 import type { LocalStore } from '../platform/types';
 
 const CLOCK_ERROR_KEY = 'clockErrorMs';
@@ -27,7 +33,24 @@ export function createCorrectedClock(
 ): CorrectedClock {
   let errorMs = Number(deviceStore.getString(CLOCK_ERROR_KEY) ?? 0);
 
-  const getNowMs = () => readDeviceTimeMs() + errorMs;
+  let lastDeviceOriginMs = readDeviceTimeMs() - performance.now();
+
+  function setErrorMs(newErrorMs: number): void {
+    errorMs = newErrorMs;
+    deviceStore.set(CLOCK_ERROR_KEY, String(errorMs));
+  }
+
+  /** A jump of the phone's clock by its known error, seen on the monotonic clock, means that it was corrected. */
+  function getNowMs(): number {
+    const deviceTimeMs = readDeviceTimeMs();
+    const deviceOriginMs = deviceTimeMs - performance.now();
+    const jumpMs = deviceOriginMs - lastDeviceOriginMs;
+    lastDeviceOriginMs = deviceOriginMs;
+    if (Math.abs(errorMs) > FUTURE_TOLERANCE_MS && Math.abs(jumpMs - errorMs) < MINUTE_MS)
+      setErrorMs(0);
+    return deviceTimeMs + errorMs;
+  }
+
   const getNow = () => formatOffsetDateTime(getNowMs(), getDeviceOffsetMinutes(getNowMs()));
 
   return {
@@ -48,8 +71,7 @@ export function createCorrectedClock(
         const measuredErrorMs = serverTimeMs - endMs;
         if (roundTripMs > MAX_ROUND_TRIP_MS) return;
         if (Math.abs(measuredErrorMs - errorMs) < MIN_CORRECTION_MS + roundTripMs) return;
-        errorMs = measuredErrorMs;
-        deviceStore.set(CLOCK_ERROR_KEY, String(errorMs));
+        setErrorMs(measuredErrorMs);
       };
     },
   };

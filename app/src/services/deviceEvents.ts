@@ -7,7 +7,7 @@ import type { AppServices } from './appServices';
 export function subscribeToDeviceEvents({ session, connectivity }: AppServices): () => void {
   function resumeSession() {
     const state = session.store.getState();
-    if (state.status === 'signedIn') state.account.resume();
+    if (state.status === 'signedIn') state.account.resumeSync();
     if (state.status === 'unavailable') void session.restore();
   }
 

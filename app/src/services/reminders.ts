@@ -1,6 +1,7 @@
 import {
   addDays,
   computePlanProgress,
+  listDays,
   type DialysisSession,
   type PlannedExchange,
 } from '@cleartide/core';
@@ -10,7 +11,7 @@ import dayjs from 'dayjs';
 const MAX_REMINDER_COUNT = 60;
 const MAX_DAY_COUNT = 30;
 
-export interface Reminder {
+interface Reminder {
   clockTime: string;
   date: Date;
 }
@@ -25,17 +26,18 @@ export function listReminders(
   nowMs: number
 ): Reminder[] {
   const today = dayjs(nowMs).format('YYYY-MM-DD');
-  const remainingToday = computePlanProgress(plan, sessions, today).exchanges.filter(
-    ({ done }) => !done
-  );
-
-  return Array.from({ length: MAX_DAY_COUNT }, (_, dayIndex) =>
-    (dayIndex === 0 ? remainingToday : plan).map(({ time }) => ({
-      clockTime: time,
-      date: dayjs(`${addDays(today, dayIndex)}T${time}`).toDate(),
-    }))
-  )
-    .flat()
+  return listDays({ from: today, to: addDays(today, MAX_DAY_COUNT - 1) })
+    .flatMap((day, dayIndex) => {
+      // An exchange logged just before midnight can count for tomorrow.
+      const exchanges =
+        dayIndex > 1
+          ? plan
+          : computePlanProgress(plan, sessions, day).exchanges.filter(({ done }) => !done);
+      return exchanges.map(({ time }) => ({
+        clockTime: time,
+        date: dayjs(`${day}T${time}`).toDate(),
+      }));
+    })
     .filter(({ date }) => date.getTime() > nowMs)
     .slice(0, MAX_REMINDER_COUNT);
 }

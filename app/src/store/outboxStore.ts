@@ -14,19 +14,28 @@ const WRITE_KEY_PREFIX = 'write:';
 const getWriteKey = (id: number) => `${WRITE_KEY_PREFIX}${id}`;
 const getImageKey = (id: number) => `image:${id}`;
 
+/** An unreadable write stays in storage, and must not keep the others from being sent. */
+function readWrite(storage: LocalStore, key: string): PendingWrite | undefined {
+  try {
+    return JSON.parse(storage.getString(key) ?? '') as PendingWrite;
+  } catch {
+    return undefined;
+  }
+}
+
 function loadWrites(storage: LocalStore): PendingWrite[] {
-  const formatVersion = Number(storage.getString(VERSION_KEY) ?? OUTBOX_FORMAT_VERSION);
-  if (formatVersion !== OUTBOX_FORMAT_VERSION) {
+  const formatVersion = storage.getString(VERSION_KEY);
+  if (formatVersion === undefined) {
+    storage.set(VERSION_KEY, String(OUTBOX_FORMAT_VERSION));
+  } else if (Number(formatVersion) !== OUTBOX_FORMAT_VERSION) {
     throw new Error(
       `Unsupported outbox formatVersion=${formatVersion}; expected ${OUTBOX_FORMAT_VERSION}`
     );
   }
-  storage.set(VERSION_KEY, String(OUTBOX_FORMAT_VERSION));
   return storage
     .getAllKeys()
     .filter((key) => key.startsWith(WRITE_KEY_PREFIX))
-    .flatMap((key) => storage.getString(key) ?? [])
-    .map((json) => JSON.parse(json) as PendingWrite)
+    .flatMap((key) => readWrite(storage, key) ?? [])
     .sort((first, second) => first.id - second.id);
 }
 
@@ -70,10 +79,14 @@ export function createOutboxStore(storage: LocalStore) {
       });
     },
 
-    remove(writeId: number): void {
-      storage.remove(getWriteKey(writeId));
-      storage.remove(getImageKey(writeId));
-      store.setState({ writes: listWrites().filter(({ id }) => id !== writeId) });
+    /** One state change, so that the sender cannot start one of these writes while the others are removed. */
+    remove(removedWrites: readonly { id: number }[]): void {
+      const ids = removedWrites.map(({ id }) => id);
+      for (const id of [...ids].reverse()) {
+        storage.remove(getWriteKey(id));
+        storage.remove(getImageKey(id));
+      }
+      store.setState({ writes: listWrites().filter(({ id }) => !ids.includes(id)) });
     },
 
     readImage: (writeId: number) => storage.getString(getImageKey(writeId)),

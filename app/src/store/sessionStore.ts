@@ -13,7 +13,7 @@ const CREDENTIALS_KEY = 'credentials';
  */
 const SIGNED_IN_KEY = 'signedIn';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   /** The stored session could not be opened, as when the keychain is locked. It is not lost. */
   | { status: 'unavailable' }

@@ -80,7 +80,7 @@ export class Phone {
   /** Skips retry delays until `condition` holds for the outbox's writes; by default, until there are none. */
   waitForOutbox(condition = (writes) => writes.length === 0) {
     return waitUntil(async () => {
-      await this.account.synchronize();
+      await this.account.synchronizeData();
       return condition(this.account.outbox.listWrites());
     }, 120_000);
   }

@@ -8,8 +8,16 @@ import type {
   RecordKind,
   User,
 } from '@cleartide/core';
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  type InfiniteData,
+  type QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { queryKeys } from './queryKeys';
+
+const REFETCH_DEBOUNCE_MS = 400;
 
 type Pages<Item> = InfiniteData<{ items: Item[] }>;
 
@@ -47,6 +55,28 @@ export type CacheUpdates = ReturnType<typeof createCacheUpdates>;
 
 /** Puts what the server sent, in a reply or a socket event, into the cache without a refetch. */
 export function createCacheUpdates(queryClient: QueryClient) {
+  const refetchTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+  /** Debounced, so that draining a long outbox downloads each list once and not once per write. */
+  function scheduleRefetch(queryKey: QueryKey): void {
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    clearTimeout(refetchTimers.get(hashKey(queryKey)));
+    refetchTimers.set(
+      hashKey(queryKey),
+      setTimeout(() => void refetchQueries(queryKey), REFETCH_DEBOUNCE_MS)
+    );
+  }
+
+  /** Cancels first, because React Query does not restart a query's first fetch when it is invalidated. */
+  async function refetchQueries(queryKey?: QueryKey): Promise<void> {
+    const filters: QueryFilters = {
+      queryKey,
+      predicate: ({ meta }) => !meta?.ignoresServerChanges,
+    };
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  }
+
   async function updateQuery<Data>(
     queryKey: QueryKey,
     update: (data: Data) => Data
@@ -55,16 +85,19 @@ export function createCacheUpdates(queryClient: QueryClient) {
     const wasFetching = queryClient.isFetching({ queryKey }) > 0;
     if (wasFetching) await queryClient.cancelQueries({ queryKey });
     const state = queryClient.getQueryState<Data>(queryKey);
-    if (state?.data !== undefined) queryClient.setQueryData(queryKey, update(state.data));
-    if (wasFetching || state?.isInvalidated || state?.data === undefined)
-      void queryClient.invalidateQueries({ queryKey });
+    if (!state) return;
+    if (state.data !== undefined) queryClient.setQueryData(queryKey, update(state.data));
+    if (wasFetching || state.isInvalidated || state.data === undefined) scheduleRefetch(queryKey);
   }
 
   return {
+    refetchQueries,
+    cancelRefetches: () => refetchTimers.forEach((timer) => clearTimeout(timer)),
+
     applyUser: (user: User) => updateQuery(queryKeys.user, () => user),
     applyProfile: (profile: PatientProfile) => updateQuery(queryKeys.profile, () => profile),
 
-    /** A deleted record stays in the cache, so that a late event of an older version cannot revive it. */
+    /** A deleted record stays in the cache, so that a late event of an older version cannot restore it. */
     async applyRecord(kind: RecordKind, record: PatientRecord) {
       await updateQuery<Pages<PatientRecord>>(queryKeys.records(kind), (data) => {
         const cached = findInPages(data, record.id);
@@ -74,6 +107,10 @@ export function createCacheUpdates(queryClient: QueryClient) {
     },
 
     async applyAlert(alert: Alert) {
+      const cached = queryClient
+        .getQueryData<Alert[]>(queryKeys.activeAlerts)
+        ?.find(({ id }) => id === alert.id);
+      if (cached && cached.createdAt > alert.createdAt) return;
       await updateQuery<Alert[]>(queryKeys.activeAlerts, (alerts) => [
         alert,
         ...alerts.filter(({ id }) => id !== alert.id),
@@ -103,11 +140,14 @@ export function createCacheUpdates(queryClient: QueryClient) {
         patchItem(articles, id, { bookmarked })
       ),
 
-    markAccessRemoved: () =>
-      updateQuery<User>(queryKeys.user, (user) =>
+    /** The refusal can concern a former patient, so the server then confirms the current link. */
+    async markAccessRemoved() {
+      await updateQuery<User>(queryKeys.user, (user) =>
         user.patientId
           ? { ...user, patientId: null, familyLinkId: null, accessRemoved: true }
           : user
-      ),
+      );
+      await refetchQueries(queryKeys.user);
+    },
   };
 }

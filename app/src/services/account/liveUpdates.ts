@@ -1,28 +1,21 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { CacheUpdates } from './cacheUpdates';
 import { queryKeys } from './queryKeys';
 import type { Realtime } from './realtime';
 
 /** Keeps the cache current from the server's socket events. */
-export function subscribeToLiveUpdates(
-  { socket }: Realtime,
-  queryClient: QueryClient,
-  cacheUpdates: CacheUpdates
-) {
-  const refetchQueries = (queryKey: QueryKey) => void queryClient.invalidateQueries({ queryKey });
+export function subscribeToLiveUpdates({ socket }: Realtime, cacheUpdates: CacheUpdates) {
+  const { refetchQueries } = cacheUpdates;
 
-  socket.on('record:changed', ({ kind, record }) => void cacheUpdates.applyRecord(kind, record));
-  socket.on('alert:new', (alert) => void cacheUpdates.applyAlert(alert));
-  socket.on('message:state', ({ ids, state }) => void cacheUpdates.applyMessageState(ids, state));
-  socket.on('message:new', (message) => {
-    void cacheUpdates.applyMessage(message);
-    refetchQueries(queryKeys.unreadCount);
+  socket.on('record:changed', ({ kind, record }) => cacheUpdates.applyRecord(kind, record));
+  socket.on('alert:new', (alert) => cacheUpdates.applyAlert(alert));
+  socket.on('message:state', ({ ids, state }) => cacheUpdates.applyMessageState(ids, state));
+  socket.on('message:new', async (message) => {
+    await cacheUpdates.applyMessage(message);
+    await refetchQueries(queryKeys.unreadCount);
   });
   socket.on('resource:changed', ({ resource }) => {
-    refetchQueries([resource]);
+    void refetchQueries([resource]);
     // The change may be this relative's own link ending.
-    if (resource === 'family') refetchQueries(queryKeys.user);
+    if (resource === 'family') void refetchQueries(queryKeys.user);
   });
-  // Any request finds out whether the server has become unreachable.
-  socket.on('disconnect', () => refetchQueries(queryKeys.activeAlerts));
 }

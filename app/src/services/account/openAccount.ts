@@ -30,12 +30,15 @@ interface AccountSession {
   onSessionEnded: () => void;
 }
 
-/** Removes everything but the user from the cache whenever the user has no patient, as after a revoke. */
-function wipePatientDataWhenUnlinked(queryClient: QueryClient, platform: Platform): void {
+/** Removes everything but the user from the cache when the user's patient changes, as after a revoke. */
+function wipeCacheOnPatientChange(queryClient: QueryClient, platform: Platform): void {
   const userHash = hashKey(queryKeys.user);
+  const getPatientId = () => queryClient.getQueryData<User>(queryKeys.user)?.patientId;
+  let cachedPatientId = getPatientId();
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (queryClient.getQueryData<User>(queryKeys.user)?.patientId !== null) return;
+    if (cachedPatientId && getPatientId() === cachedPatientId) return;
+    cachedPatientId = getPatientId();
     queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash !== userHash });
     platform.deleteTemporaryFiles();
   });
@@ -52,7 +55,7 @@ export async function openAccount(dependencies: AccountDependencies, session: Ac
 
   const { queryClient, stopPersisting } = createPersistentQueryClient(cacheStorage);
   queryClient.setQueryData<User>(queryKeys.user, (cachedUser) => cachedUser ?? user);
-  wipePatientDataWhenUnlinked(queryClient, platform);
+  wipeCacheOnPatientChange(queryClient, platform);
   const cacheUpdates = createCacheUpdates(queryClient);
 
   const client = createAuthorizedClient({
@@ -69,16 +72,15 @@ export async function openAccount(dependencies: AccountDependencies, session: Ac
   );
 
   /** Sends what is waiting and reads everything again, to cover events that were missed. */
-  function synchronize(): Promise<void> {
-    sender.sendNow();
-    return queryClient.invalidateQueries();
+  function synchronizeData(): Promise<void> {
+    sender.drainQueues();
+    return cacheUpdates.refetchQueries();
   }
 
-  subscribeToLiveUpdates(realtime, queryClient, cacheUpdates);
-  realtime.socket.on('connect', synchronize);
-  realtime.socket.once('connect_error', synchronize);
+  subscribeToLiveUpdates(realtime, cacheUpdates);
+  realtime.onEventsMissed(synchronizeData);
   const unsubscribeFromConnectivity = connectivity.subscribe((state, previous) => {
-    if (state.isServerReachable && !previous.isServerReachable) sender.sendNow();
+    if (state.isServerReachable && !previous.isServerReachable) sender.drainQueues();
   });
 
   return {
@@ -90,17 +92,18 @@ export async function openAccount(dependencies: AccountDependencies, session: Ac
     recordWrites: createRecordWrites(outbox, clock, user.id),
     socket: realtime.socket,
     getAccessToken: client.getAccessToken,
-    synchronize,
+    synchronizeData,
 
     /** Catches up after time in the background or without a network. */
-    resume(): void {
-      sender.sendNow();
+    resumeSync(): void {
       realtime.reconnect();
+      sender.drainQueues();
     },
 
     close(): void {
       unsubscribeFromConnectivity();
       stopPersisting();
+      cacheUpdates.cancelRefetches();
       sender.stop();
       client.close();
       realtime.close();

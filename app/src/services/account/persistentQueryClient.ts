@@ -37,25 +37,29 @@ function saveQuery(storage: LocalStore, query: Query): void {
   try {
     storage.set(getStorageKey(query), JSON.stringify(stored));
   } catch {
-    // Storage is full. No cached copy is better than one that silently lacks sent entries.
-    storage.remove(getStorageKey(query));
+    // Storage is full. An old list would silently lack sent entries; an old profile still allows logging.
+    if (isPaged(data)) storage.remove(getStorageKey(query));
   }
 }
 
 function restoreQueries(storage: LocalStore, queryClient: QueryClient): void {
-  if (storage.getString(VERSION_KEY) !== CACHE_FORMAT_VERSION) storage.clearAll();
-  storage.set(VERSION_KEY, CACHE_FORMAT_VERSION);
-  for (const key of storage.getAllKeys()) {
-    const json = key !== VERSION_KEY && storage.getString(key);
-    if (!json) continue;
-    const { queryKey, data } = JSON.parse(json) as StoredQuery;
-    queryClient.setQueryData(queryKey, data);
+  if (storage.getString(VERSION_KEY) !== CACHE_FORMAT_VERSION) {
+    storage.clearAll();
+    storage.set(VERSION_KEY, CACHE_FORMAT_VERSION);
+  }
+  for (const key of storage.getAllKeys().filter((storedKey) => storedKey !== VERSION_KEY)) {
+    try {
+      const { queryKey, data } = JSON.parse(storage.getString(key) ?? '') as StoredQuery;
+      queryClient.setQueryData(queryKey, data);
+    } catch {
+      storage.remove(key);
+    }
   }
 }
 
 /**
  * Creates one account's query client, mirrored in `storage`. Each query is written synchronously,
- * because a sent entry must be on disk before the outbox lets go of it; React Query's own
+ * because a sent entry must be on disk before the outbox removes it; React Query's own
  * persisters write later.
  */
 export function createPersistentQueryClient(storage: LocalStore) {
@@ -63,7 +67,7 @@ export function createPersistentQueryClient(storage: LocalStore) {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        // Socket events and `Account.synchronize` keep the data current.
+        // Socket events and `Account.synchronizeData` keep the data current.
         staleTime: 15 * MINUTE_MS,
         gcTime: Infinity,
         refetchOnWindowFocus: false,

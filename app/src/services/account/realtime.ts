@@ -12,6 +12,8 @@ import { REQUEST_TIMEOUT_MS } from '../http/httpClient';
 import { ServerError, UnreachableError } from '../http/requestError';
 
 const RECONNECT_DELAY_MS = 2000;
+/** Attempts are about five seconds apart, so this is about once a minute. */
+const FAILURES_PER_CATCH_UP = 12;
 
 export type Realtime = ReturnType<typeof connectRealtime>;
 
@@ -23,13 +25,15 @@ export function connectRealtime(
 ) {
   const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
     auth: (sendAuth) => sendAuth({ token: client.getAccessToken(), language: getLanguage() }),
-    // Long polling is the fallback on networks that block WebSocket.
-    transports: ['websocket', 'polling'],
-    tryAllTransports: true,
+    // Long polling would need sticky sessions behind a proxy.
+    transports: ['websocket'],
     forceNew: true,
   });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
+  let failureCount = 0;
+  socket.on('connect', () => (failureCount = 0));
+  socket.on('connect_error', () => (failureCount += 1));
 
   /**
    * Socket.IO reconnects by itself, except when the server refused or ended the connection. Then
@@ -44,17 +48,22 @@ export function connectRealtime(
   socket.on('connect_error', recoverFromRefusal);
   socket.on('disconnect', (reason) => reason === 'io server disconnect' && recoverFromRefusal());
 
-  /** Throws without a connection, because Socket.IO would buffer the event and send it out of order. */
-  function requireConnection(): void {
-    if (!socket.connected) throw new UnreachableError('the socket is disconnected');
-  }
-
   return {
     socket,
-    requireConnection,
 
+    /** Calls `listener` at each connection, and periodically while there is none. */
+    onEventsMissed(listener: () => void): void {
+      socket.on('connect', listener);
+      socket.on('connect_error', () => failureCount % FAILURES_PER_CATCH_UP === 1 && listener());
+    },
+
+    /** Uses HTTP once connecting has failed, because some networks block only WebSocket. */
     async sendMessage(input: MessageInput): Promise<ConsultMessage> {
-      requireConnection();
+      if (failureCount > 0)
+        return client.sendRequest({ method: 'POST', url: '/messages', data: input });
+      // Socket.IO would buffer the event and later send it out of order.
+      if (!socket.connected) throw new UnreachableError('the socket is still connecting');
+
       const reply = (await socket
         .timeout(REQUEST_TIMEOUT_MS)
         .emitWithAck('message:send', input)) as MessageAcknowledgement;
@@ -62,8 +71,11 @@ export function connectRealtime(
       return reply;
     },
 
-    /** Replaces the connection, which after a suspension or a network change can be dead unnoticed. */
-    reconnect: () => void socket.disconnect().connect(),
+    /** Replaces the connection, which can be half-open after a suspension or a network change. */
+    reconnect(): void {
+      failureCount = 0;
+      socket.disconnect().connect();
+    },
 
     close(): void {
       isClosed = true;

@@ -21,14 +21,14 @@ export function createAuthorizedClient(options: AuthorizedClientOptions) {
   let { accessToken, refreshToken } = options.credentials;
   let pendingRefresh: Promise<void> | undefined;
 
-  async function sendUnlessClosed<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  async function sendAbortableRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     const reply = await options.sendRequest<Reply>({ ...config, signal });
     if (signal.aborted) throw new UnreachableError('the account was closed during the request');
     return reply;
   }
 
   async function requestNewTokens(): Promise<void> {
-    const credentials = await sendUnlessClosed<SignInResult>({
+    const credentials = await sendAbortableRequest<SignInResult>({
       method: 'POST',
       url: '/auth/refresh',
       data: { refreshToken },
@@ -60,7 +60,7 @@ export function createAuthorizedClient(options: AuthorizedClientOptions) {
   }
 
   function sendWithToken<Reply>(config: AxiosRequestConfig): Promise<Reply> {
-    return sendUnlessClosed({
+    return sendAbortableRequest({
       ...config,
       headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
     });

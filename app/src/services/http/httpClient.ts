@@ -2,6 +2,7 @@ import {
   errorReplySchema,
   getSharedTranslator,
   SERVER_TIME_HEADER,
+  type ErrorCode,
   type Language,
 } from '@cleartide/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
@@ -12,6 +13,13 @@ import { ServerError, UnreachableError } from './requestError';
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** For photos and reports on a slow connection. */
 export const TRANSFER_TIMEOUT_MS = 180_000;
+
+const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  429: 'too_many_requests',
+};
 
 /** Returns the reply's body, or throws `ServerError` or `UnreachableError`. */
 export type SendRequest = <Reply>(config: AxiosRequestConfig) => Promise<Reply>;
@@ -27,21 +35,18 @@ function createReplyError(
   { status, data, headers }: AxiosResponse<unknown>,
   language: Language
 ): Error {
-  // A request for a file gets its error reply as bytes too.
-  const isEncoded = data instanceof ArrayBuffer && SERVER_TIME_HEADER in headers;
-  const errorReply = errorReplySchema.safeParse(
-    isEncoded ? JSON.parse(new TextDecoder().decode(data)) : data
-  );
-  if (status >= 400 && errorReply.success) return new ServerError(status, errorReply.data.error);
-
   // A proxy's size limit is as final as the server's own.
-  if (status === 413) {
-    return new ServerError(status, {
-      code: 'too_large',
-      message: getSharedTranslator(language)('error.too_large'),
-    });
+  if (!(SERVER_TIME_HEADER in headers) && status !== 413) {
+    return new UnreachableError(
+      `a reply with status=${status} lacks the ${SERVER_TIME_HEADER} header`
+    );
   }
-  return new UnreachableError(`something else answered with status=${status}`);
+  const errorReply = errorReplySchema.safeParse(data);
+  if (errorReply.success) return new ServerError(status, errorReply.data.error);
+
+  // A download gets its error reply as bytes, so only the status is known.
+  const code = ERROR_CODE_BY_STATUS[status] ?? 'internal';
+  return new ServerError(status, { code, message: getSharedTranslator(language)(`error.${code}`) });
 }
 
 /** Creates the app's one HTTP client. Every reply also corrects the clock and the connectivity state. */

@@ -6,13 +6,12 @@ import { hasLostConflict, isUserEntry, type PendingWrite } from './pendingWrite'
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Each queue is sent oldest first. They are separate so that a slow photo never delays a value. */
-const QUEUES = ['values', 'photos', 'messages'] as const;
+/** Each queue is sent oldest first. They are separate so that nothing else can delay a record. */
+const QUEUES = ['record', 'labPhoto', 'message', 'other'] as const;
 type Queue = (typeof QUEUES)[number];
 
-function getQueue({ entity }: PendingWrite): Queue {
-  if (entity === 'labPhoto') return 'photos';
-  return entity === 'message' ? 'messages' : 'values';
+function getQueue(write: PendingWrite): Queue {
+  return isUserEntry(write) ? write.entity : 'other';
 }
 
 function listRecordIds(write: PendingWrite): string[] {
@@ -21,14 +20,26 @@ function listRecordIds(write: PendingWrite): string[] {
 }
 
 /** A write waits for earlier writes to its record, and a photo for its labs to be created. */
-function isHeldBack(write: PendingWrite, writes: PendingWrite[]): boolean {
+function isBlocked(write: PendingWrite, writes: PendingWrite[]): boolean {
   const recordIds = listRecordIds(write);
   return writes.some((other) => {
     if (other.entity !== 'record' || hasLostConflict(other)) return false;
-    const mustGoFirst =
+    const isPrerequisite =
       write.entity === 'labPhoto' ? other.payload.operation === 'create' : other.id < write.id;
-    return mustGoFirst && recordIds.includes(other.payload.record.id);
+    return isPrerequisite && recordIds.includes(other.payload.record.id);
   });
+}
+
+/** Returns the earlier refused writes to the same target, which `sentWrite` makes obsolete. */
+function listSupersededWrites(sentWrite: PendingWrite, writes: PendingWrite[]): PendingWrite[] {
+  const recordIds = listRecordIds(sentWrite);
+  return writes.filter(
+    (write) =>
+      write.id < sentWrite.id &&
+      write.entity === sentWrite.entity &&
+      write.rejection &&
+      listRecordIds(write).some((id) => recordIds.includes(id))
+  );
 }
 
 /** Exponential with jitter, so that phones do not all return at once after an outage. */
@@ -49,22 +60,25 @@ export function startOutboxSender(
   function findNextWrite(queue: Queue): PendingWrite | undefined {
     const writes = outbox.listWrites();
     return writes.find(
-      (write) => getQueue(write) === queue && !write.rejection && !isHeldBack(write, writes)
+      (write) => getQueue(write) === queue && !write.rejection && !isBlocked(write, writes)
     );
   }
 
   function rejectWrite(write: PendingWrite, { reply }: ServerError): void {
     // A refused bookmark or read mark holds nothing that the user could fix.
-    if (!isUserEntry(write)) return outbox.remove(write.id);
-    const kept = reply.current as PatientRecord | undefined;
-    outbox.replace({ ...write, rejection: { message: reply.message, fields: reply.fields, kept } });
+    if (!isUserEntry(write)) return outbox.remove([write]);
+    const serverRecord = reply.current as PatientRecord | undefined;
+    outbox.replace({
+      ...write,
+      rejection: { message: reply.message, fields: reply.fields, serverRecord },
+    });
   }
 
   /** Returns `false` when the write must be tried again later. */
   async function attemptWrite(write: PendingWrite): Promise<boolean> {
     try {
       await sendWrite(write);
-      if (!isStopped) outbox.remove(write.id);
+      if (!isStopped) outbox.remove([...listSupersededWrites(write, outbox.listWrites()), write]);
       return true;
     } catch (error) {
       if (isStopped) return false;
@@ -95,19 +109,19 @@ export function startOutboxSender(
   }
 
   /** Sends without waiting for a retry delay to pass. */
-  function sendNow(): void {
+  function drainQueues(): void {
     for (const queue of QUEUES) void drainQueue(queue);
   }
 
   const unsubscribe = outbox.store.subscribe(({ writes }, previous) => {
     const isWriteAdded = writes.length > previous.writes.length;
-    // Any other change can release a write that was held back.
+    // Any other change can release a blocked write.
     for (const queue of QUEUES) if (isWriteAdded || !retryTimers.has(queue)) void drainQueue(queue);
   });
-  sendNow();
+  drainQueues();
 
   return {
-    sendNow,
+    drainQueues,
     stop(): void {
       isStopped = true;
       unsubscribe();

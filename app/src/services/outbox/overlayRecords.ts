@@ -12,7 +12,7 @@ export interface SyncState {
   rejection?: Rejection;
 }
 
-export interface RecordView<Kind extends RecordKind> {
+interface RecordView<Kind extends RecordKind> {
   /** Newest first. */
   records: RecordByKind[Kind][];
   syncStates: Map<string, SyncState>;
@@ -41,7 +41,7 @@ function sortNewestFirst(records: PatientRecord[]): PatientRecord[] {
     .map(({ record }) => record);
 }
 
-/** Lays the writes from `selectRecordWrites` over the server's records. */
+/** Applies the writes from `selectRecordWrites` to the server's records. */
 export function overlayRecords<Kind extends RecordKind>(
   serverRecords: readonly RecordByKind[Kind][],
   writes: readonly PendingWrite<'record'>[]

@@ -24,7 +24,7 @@ export interface Rejection {
   message: string;
   fields?: Record<string, string>;
   /** After a conflict, the newer version that the server kept. */
-  kept?: PatientRecord;
+  serverRecord?: PatientRecord;
 }
 
 export type PendingWrite<WriteEntity extends Entity = Entity> = {
@@ -52,5 +52,17 @@ export function isUserEntry(
 
 /** A write that lost a conflict stays only so that the user can be shown what was kept. */
 export function hasLostConflict(write: PendingWrite): boolean {
-  return write.rejection?.kept !== undefined;
+  return write.rejection?.serverRecord !== undefined;
+}
+
+/** Returns one write per unsent entry. For a record that is its latest write, with any rejection that blocks it. */
+export function listUnsentEntries(writes: readonly PendingWrite[]) {
+  const entries = new Map<string | number, PendingWrite<'record' | 'labPhoto' | 'message'>>();
+  for (const write of writes.filter(isUserEntry)) {
+    const key =
+      write.entity === 'record' && !hasLostConflict(write) ? write.payload.record.id : write.id;
+    const rejection = entries.get(key)?.rejection;
+    entries.set(key, rejection ? { ...write, rejection } : write);
+  }
+  return [...entries.values()];
 }

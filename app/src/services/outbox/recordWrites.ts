@@ -24,10 +24,10 @@ export function createRecordWrites(outbox: Outbox, clock: CorrectedClock, patien
 
   /** Removes a record's unsent writes, which leaves the version that the server has, if any. */
   function discard(recordId: string): void {
-    for (const { id } of listWritesOf(recordId)) outbox.remove(id);
+    outbox.remove(listWritesOf(recordId));
   }
 
-  /** A write to a record that needs fixing replaces the rejected write and those held behind it. */
+  /** A write to a record that needs fixing replaces the rejected write and those that it blocks. */
   function addWrite(payload: WritePayloads['record']): void {
     const earlierWrites = listWritesOf(payload.record.id);
     const rejected = earlierWrites.find(({ rejection }) => rejection);
@@ -37,7 +37,7 @@ export function createRecordWrites(outbox: Outbox, clock: CorrectedClock, patien
     if (isOnServer) outbox.add('record', payload);
     else if (payload.operation !== 'delete')
       outbox.add('record', { ...payload, operation: 'create' });
-    for (const { id } of earlierWrites) outbox.remove(id);
+    outbox.remove(earlierWrites);
   }
 
   function buildVersion<Kind extends RecordKind>(

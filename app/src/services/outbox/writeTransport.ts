@@ -50,7 +50,6 @@ export function createWriteTransport({
 
   async function sendMessage(write: PendingWrite<'message'>) {
     const { id, patientId, text } = write.payload;
-    realtime.requireConnection();
     const imageFileId = await uploadImage(write);
     await cacheUpdates.applyMessage(
       await realtime.sendMessage({ id, patientId, text, imageFileId })
