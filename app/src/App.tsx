@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/shell/ErrorBoundary';
-import { ToastProvider } from './components/ui';
+import { TapShieldProvider, ToastProvider } from './components/ui';
 import { ServicesContext } from './hooks/contexts';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -52,9 +52,11 @@ export function App({ platform }: { platform: Platform }) {
             <LanguageProvider>
               <SafeFrame>
                 <ToastProvider>
-                  <ErrorBoundary>
-                    <RootNavigator />
-                  </ErrorBoundary>
+                  <TapShieldProvider>
+                    <ErrorBoundary>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                  </TapShieldProvider>
                 </ToastProvider>
               </SafeFrame>
             </LanguageProvider>

@@ -13,6 +13,12 @@ const platform = createBrowserPlatform();
 enableScreens();
 i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
 
+// A mouse cannot swipe, so its wheel scrolls a row of filter chips.
+document.addEventListener('wheel', ({ target, deltaY }) => {
+  const scroller = (target as Element).closest('[role="radiogroup"]')?.parentElement?.parentElement;
+  if (scroller && getComputedStyle(scroller).overflowX === 'auto') scroller.scrollLeft += deltaY;
+});
+
 /** A phone multiplies every font size by its text size setting. */
 function createFontScaleRules(): string[] {
   const scale = platform.getFontScale();

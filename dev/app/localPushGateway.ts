@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 
 const RECONNECT_DELAY_MS = 5000;
 
-/** Stands in for a push vendor. It is fed by a socket of its own and by `window.triggerPush`. */
+/** Stands in for a push vendor. Its messages come from its own socket and from `window.triggerPush`. */
 export function createLocalPushGateway(): PushGateway {
   const listeners = new Set<(message: PushMessage) => void>();
   const deliverPush = (alertId: string) => listeners.forEach((listener) => listener({ alertId }));

@@ -63,6 +63,7 @@ test('acceptance 2: fill 2000 and drain 2150 show UF +150 and are listed', async
   await fillFields(app, { Fill: '2000', Drain: '2150' });
   await expect(getText(app, '+150 mL removed')).toBeVisible();
   await tapRadio(app, 'Clear');
+  await tapRadio(app, '1.5%');
   await saveForm(app);
 
   await openRecords(app, 'Dialysis');

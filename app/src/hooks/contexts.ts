@@ -3,8 +3,8 @@ import type { Account } from '../services/account/openAccount';
 import type { AppServices } from '../services/appServices';
 import { createRequiredContext } from './createRequiredContext';
 
-/** The patient whose data is on screen, and who is looking. */
-export interface PatientScope {
+/** The patient whose data is on screen, and the signed-in user. */
+interface PatientScope {
   user: User;
   profile: PatientProfile;
   /** `false` for a relative, who can only read. */

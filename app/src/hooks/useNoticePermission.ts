@@ -11,7 +11,7 @@ export function useNoticePermission() {
       const permission = await notices.getPermission();
       return permission === 'undetermined' ? notices.requestPermission() : permission;
     },
-    meta: { memoryOnly: true },
+    meta: { memoryOnly: true, ignoresServerChanges: true },
   });
   useOnForeground(refetch);
   return data;

@@ -1,11 +1,17 @@
+import { MINUTE_MS } from '@cleartide/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useFormatter, useTranslate } from '../i18n/hooks';
+import type { ScheduledNotice } from '../platform/types';
 import { listReminders } from '../services/reminders';
 import { usePatient, useServices } from './contexts';
 import { useExchangePlan } from './queries/useCareRecords';
 import { useRecords } from './queries/useRecords';
+import { useDelayedEntries } from './useDelayedEntries';
 import { useNoticePermission } from './useNoticePermission';
+import { useOnForeground } from './useOnForeground';
+
+const UNSENT_REMINDER_DELAY_MS = 30 * MINUTE_MS;
 
 export function useReminderSetting() {
   const { preferences } = useServices();
@@ -21,7 +27,10 @@ export function useReminderSetting() {
   return [areRemindersOn, setRemindersOn] as const;
 }
 
-/** Keeps the phone's scheduled notices equal to the planned exchanges that are not logged yet. */
+/**
+ * Schedules a notice for each planned exchange that is not logged yet, and one for unsent entries,
+ * which only an open app can send.
+ */
 export function useReminderSchedule(): void {
   const t = useTranslate();
   const { language, formatClockTime } = useFormatter();
@@ -31,21 +40,47 @@ export function useReminderSchedule(): void {
   const plan = useExchangePlan();
   const { records: sessions } = useRecords('exchanges');
   const { today, offsetMinutes } = usePatient();
+  const hasUnsentEntries = useDelayedEntries().some(({ rejection }) => !rejection);
 
-  const updateSchedule = useEffectEvent(() => {
+  function updateSchedule() {
     // The phone fires notices by its own clock, so the uncorrected time applies here.
-    const reminders = areRemindersOn ? listReminders(plan, sessions, Date.now()) : [];
-    return notices.replaceSchedule(
-      reminders.map(({ date, clockTime }) => ({
-        date,
+    const nowMs = Date.now();
+    const schedule: ScheduledNotice[] = (
+      areRemindersOn ? listReminders(plan, sessions, nowMs) : []
+    ).map(({ date, clockTime }) => ({
+      date,
+      title: t('notice.reminderTitle'),
+      body: t('notice.reminderBody', { time: formatClockTime(clockTime) }),
+      target: { type: 'reminder' },
+    }));
+    if (hasUnsentEntries) {
+      schedule.push({
+        date: new Date(nowMs + UNSENT_REMINDER_DELAY_MS),
         title: t('notice.reminderTitle'),
-        body: t('notice.reminderBody', { time: formatClockTime(clockTime) }),
-        target: { type: 'reminder' },
-      }))
-    );
-  });
+        body: t('notice.unsentBody'),
+        target: { type: 'unsent' },
+      });
+    }
+    void notices.replaceSchedule(schedule);
+  }
+
+  const recentExchangeTimes = sessions
+    .slice(0, 2 * plan.length)
+    .map(({ startedAt }) => startedAt)
+    .join();
+  const onScheduleChange = useEffectEvent(updateSchedule);
   useEffect(
-    () => void updateSchedule(),
-    [areRemindersOn, permission, plan, sessions, language, today, offsetMinutes]
+    () => onScheduleChange(),
+    [
+      areRemindersOn,
+      permission,
+      plan,
+      recentExchangeTimes,
+      hasUnsentEntries,
+      language,
+      today,
+      offsetMinutes,
+    ]
   );
+  useOnForeground(updateSchedule);
 }

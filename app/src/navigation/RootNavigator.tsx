@@ -16,7 +16,7 @@ function SignedInNavigator() {
     <UnitsContext value={user.units}>
       <ConfirmProvider>
         {user.patientId ? (
-          <PatientProvider user={user}>
+          <PatientProvider key={user.patientId} user={user}>
             <MainStack />
           </PatientProvider>
         ) : (

@@ -35,7 +35,7 @@ export interface HtmlViewProps {
 }
 
 /** What tapping a notice opens. */
-export type NoticeTarget = { type: 'alert'; alertId: string } | { type: 'reminder' };
+export type NoticeTarget = { type: 'alert'; alertId: string } | { type: 'reminder' | 'unsent' };
 
 /** A notice can appear on the lock screen, so it must hold no health values. */
 export interface Notice {
@@ -44,14 +44,18 @@ export interface Notice {
   target: NoticeTarget;
 }
 
-export type NoticePermission = 'granted' | 'denied' | 'undetermined';
+export interface ScheduledNotice extends Notice {
+  date: Date;
+}
+
+type NoticePermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NoticeDisplay {
   getPermission(): Promise<NoticePermission>;
   requestPermission(): Promise<NoticePermission>;
   show(notice: Notice): Promise<void>;
   /** Cancels every scheduled notice and schedules these. */
-  replaceSchedule(notices: (Notice & { date: Date })[]): Promise<void>;
+  replaceSchedule(notices: ScheduledNotice[]): Promise<void>;
   /** Calls `listener` when a notice is tapped. Returns a function that unsubscribes. */
   onOpen(listener: (target: NoticeTarget) => void): () => void;
 }

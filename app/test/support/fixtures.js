@@ -113,6 +113,7 @@ export const prescription = careRecordSchema.parse({
   exchanges: ['07:00', '10:00', '18:30'].map((time) => ({ time, strengthPct: 1.5, fillMl: 2000 })),
   publishedAt: createdAt,
   withdrawnAt: null,
+  hasWithdrawnSuccessor: false,
   read: true,
 });
 

@@ -116,6 +116,7 @@ test('a weight with a decimal comma raises its alert', async ({ app }) => {
 test('an unlikely drain asks once before it saves', async ({ app, patient }) => {
   await tapButton(app, '+ Exchange');
   await fillFields(app, { Fill: '2000', Drain: '215' });
+  await tapRadio(app, '1.5%');
   await tapRadio(app, 'Clear');
   await tapButton(app, 'Save');
   await expect(app.getByRole('dialog')).toContainText(
@@ -221,4 +222,32 @@ test('saving a record unchanged changes nothing, in other units too', async ({
   await logVitals(app, { Pulse: '72' });
   await expect.poll(() => patient.listItems('/vitals')).toHaveLength(2);
   expect(await patient.get(`/vitals/${record.id}`)).toEqual(record);
+});
+
+test('an untouched form takes the current time when the app returns', async ({ app }) => {
+  await app.context().setOffline(true);
+  await app.clock.setSystemTime('2026-03-10T07:00Z');
+  await tapButton(app, '+ Exchange');
+  await expect(getButton(app, 'Time: 7:00 am')).toBeVisible();
+
+  await app.clock.setSystemTime('2026-03-10T12:00Z');
+  await app.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getButton(app, 'Time: 12:00 pm')).toBeVisible();
+});
+
+test('an unlikely dry weight asks before it saves', async ({ app }) => {
+  await openMePage(app, 'Ann Lee');
+  await fillFields(app, { 'Dry weight': '160' });
+  await tapButton(app, 'Save');
+  await expect(app.getByRole('dialog')).toContainText('160 kg is a big change from 60 kg.');
+});
+
+test('a patient who signs in by e-mail can give the clinic a number to call', async ({
+  app,
+  clinic,
+}) => {
+  await openMePage(app, 'Ann Lee');
+  await fillFields(app, { 'Phone number': '020 7946 0123' });
+  await saveForm(app);
+  expect(await clinic.staff.listItems('/patients')).toMatchObject([{ phone: '020 7946 0123' }]);
 });

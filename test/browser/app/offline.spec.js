@@ -13,6 +13,7 @@ import {
   openTab,
   pickDate,
   saveForm,
+  sendMessage,
   tapButton,
   tapDialogButton,
 } from '../support/appPage';
@@ -171,4 +172,30 @@ test('the app catches up by itself after the server restarts', async ({ app, ser
   await server.restart();
   await expect(() => patient.post('/exchanges', buildExchange())).toPass();
   await expect(getButton(app, /^Today's UF \+150/)).toBeVisible();
+});
+
+test('a cloudy exchange saved offline keeps its advice on Home', async ({ app }) => {
+  await app.context().setOffline(true);
+  await logExchange(app, { effluent: 'Cloudy' });
+  await expect(getText(app, 'your clinic has not received this')).toBeInViewport();
+});
+
+test('a message is sent when only WebSocket is blocked', async ({ app, patient }) => {
+  await app.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await app.reload();
+  await openTab(app, 'Consult');
+  await sendMessage(app, 'Hello');
+  await expect.poll(() => patient.listItems('/messages')).toMatchObject([{ text: 'Hello' }]);
+});
+
+test('an unreadable cache entry does not keep the app from opening', async ({ app }) => {
+  await app.context().setOffline(true);
+  await app.evaluate(() =>
+    localStorage.setItem(
+      Object.keys(localStorage).find((key) => key.includes('articles')),
+      '{'
+    )
+  );
+  await app.reload();
+  await expect(getButton(app, '+ Exchange')).toBeVisible();
 });

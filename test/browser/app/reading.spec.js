@@ -59,6 +59,15 @@ test.describe('alerts', () => {
     await expect(getButton(app, /is high/).first()).toContainText('Temperature is high');
   });
 
+  test('a double tap acknowledges one alert', async ({ openApp, patient }) => {
+    await patient.post('/vitals', buildVitals({ systolic: 170, diastolic: 110 }));
+    const app = await openApp(patient);
+    await getButton(app, /^Acknowledge/)
+      .first()
+      .dblclick();
+    await expect(getButton(app, 'Alerts, 1 open')).toBeVisible();
+  });
+
   test('Home says so when notifications are denied', async ({ openApp, patient }) => {
     const app = await openApp(patient, { settings: { deniedPermissions: ['notifications'] } });
     await expect(getText(app, 'alerts will only be visible in the app')).toBeVisible();
@@ -110,6 +119,17 @@ test.describe('a relative', () => {
     await openRecords(app, 'Dialysis');
     await expect(app.getByRole('heading', { name: '10 Mar' })).toBeVisible();
     await expect(getButton(app, /^6:30 am/)).toBeVisible();
+  });
+
+  test('still sees an urgent alert on top after the patient acknowledges it', async ({
+    openApp,
+    server,
+    patient,
+  }) => {
+    await patient.post('/exchanges', buildExchange({ effluent: 'bloody' }));
+    await patient.post(`/alerts/${(await patient.listItems('/alerts'))[0].id}/ack`);
+    const app = await openApp(await server.createRelative(patient));
+    await expect(getText(app, 'Check on them now')).toBeInViewport();
   });
 
   test('posts in the thread marked "family"', async ({ app, openApp, server, patient }) => {
@@ -225,4 +245,25 @@ test('Me exports the data', async ({ app }) => {
   const download = app.waitForEvent('download');
   await tapButton(app, 'Export my data');
   expect(await readFile(await (await download).path(), 'latin1')).toContain('data.json');
+});
+
+test("on APD, Home leads with last night's UF", async ({ app, patient }) => {
+  await patient.patch('/profile', { modality: 'APD' });
+  await patient.post('/exchanges', buildExchange({ startedAt: getTimeHoursAgo(24) }));
+  await expect(getButton(app, /^Last night's UF \+150/)).toBeVisible();
+});
+
+test('withdrawing a prescription marks the earlier one as new and says why', async ({
+  app,
+  clinic,
+  patient,
+}) => {
+  const postPrescription = (regimen) =>
+    clinic.staff.post('/care-records', { patientId: patient.id, type: 'prescription', regimen });
+  await patient.post(`/care-records/${(await postPrescription('Three a day')).id}/read`);
+  await clinic.staff.post(`/care-records/${(await postPrescription('Four a day')).id}/withdraw`);
+  await openTab(app, 'Care');
+  await expect(
+    getButton(app, /^Current prescription New.*withdrew a newer.*Three a day/)
+  ).toBeVisible();
 });

@@ -70,6 +70,7 @@ export async function logExchange(page, { drain = '2150', effluent = 'Clear' } =
   await openTab(page, 'Home');
   await tapButton(page, '+ Exchange');
   await fillFields(page, { Fill: '2000', Drain: drain });
+  await tapRadio(page, '1.5%');
   await tapRadio(page, effluent);
   await saveForm(page);
 }

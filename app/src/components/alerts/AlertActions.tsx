@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { useAccount, usePatient } from '../../hooks/contexts';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import { CheckIcon } from '../../theme/icons';
-import { Button } from '../ui';
+import { Button, useTapShield } from '../ui';
 
 /** Opens the record that raised the alert. */
 export function AlertSourceLink({ alert, children }: PropsWithChildren<{ alert: Alert }>) {
@@ -34,7 +34,14 @@ export function AcknowledgeButton({ alert }: { alert: Alert }) {
   const formatter = useFormatter();
   const { outbox } = useAccount();
   const { isPatient, today } = usePatient();
+  const blockTaps = useTapShield();
   if (!isPatient) return null;
+
+  function acknowledgeAlert() {
+    blockTaps();
+    outbox.add('acknowledgement', { alertId: alert.id, createdAt: alert.createdAt });
+  }
+
   const label = t('alerts.acknowledge');
   return (
     <Button
@@ -42,9 +49,7 @@ export function AcknowledgeButton({ alert }: { alert: Alert }) {
       icon={CheckIcon}
       label={label}
       accessibilityLabel={`${label}: ${describeAlert(alert, today, formatter).title}`}
-      onPress={() =>
-        outbox.add('acknowledgement', { alertId: alert.id, createdAt: alert.createdAt })
-      }
+      onPress={acknowledgeAlert}
     />
   );
 }

@@ -14,7 +14,7 @@ const STATE_BADGES = {
 export function AlertCard({ alert }: { alert: Alert }) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const { today } = usePatient();
+  const { today, isPatient } = usePatient();
   const { title, value, rule } = describeAlert(alert, today, formatter);
   const time = formatter.formatDateTime(alert.measuredAt, today);
   return (
@@ -33,6 +33,9 @@ export function AlertCard({ alert }: { alert: Alert }) {
           {alert.resolution ? `${time} · ${t(`resolution.${alert.resolution}`)}` : time}
         </Text>
       </AlertSourceLink>
+      {alert.state === 'open' && isPatient && alert.metric !== 'dailyUf' && (
+        <Text>{t('alerts.advice')}</Text>
+      )}
       {alert.state === 'open' && <AcknowledgeButton alert={alert} />}
     </Card>
   );

@@ -45,8 +45,9 @@ export function CareRecordHeader({ record, isCurrentPrescription }: CareRecordPr
 }
 
 export function CareRecordCard(props: CareRecordProps) {
+  const t = useTranslate();
   const navigation = useNavigation();
-  const { id, regimen, body, medications } = props.record;
+  const { id, regimen, body, medications, hasWithdrawnSuccessor } = props.record;
   const preview = regimen ?? (body || medications.map(({ name }) => name).join(', '));
   return (
     <Card
@@ -54,6 +55,9 @@ export function CareRecordCard(props: CareRecordProps) {
       onPress={() => navigation.navigate('CareRecord', { id })}
     >
       <CareRecordHeader {...props} />
+      {props.isCurrentPrescription && hasWithdrawnSuccessor && (
+        <Text tone="warning">{t('care.reinstated')}</Text>
+      )}
       {preview !== '' && <Text numberOfLines={2}>{preview}</Text>}
     </Card>
   );

@@ -14,14 +14,17 @@ const SCROLL_BEHAVIOR = {
   animateAutoScrollToBottom: false,
 };
 
-/** Shows the thread with the newest message at the bottom, on the patient's clock. */
-export function MessageList({
-  messages,
-  query,
-}: {
+/** Within this many points of the end, the newest message is on screen. */
+const END_THRESHOLD = 80;
+
+interface MessageListProps {
   messages: ThreadMessage[];
   query: PagedQueryState;
-}) {
+  onAtEndChange: (isAtEnd: boolean) => void;
+}
+
+/** Shows the thread with the newest message at the bottom, on the patient's clock. */
+export function MessageList({ messages, query, onAtEndChange }: MessageListProps) {
   const { formatDay, formatTime } = useFormatter();
   const { user, today, offsetMinutes } = usePatient();
   const getLocalTime = ({ sentAt }: ThreadMessage) =>
@@ -43,6 +46,11 @@ export function MessageList({
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+      onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
+        onAtEndChange(
+          contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD
+        )
+      }
       onStartReached={() => loadNextPage(query)}
       ListHeaderComponent={<LoadMoreButton query={query} />}
       renderItem={({ item, index }) => {

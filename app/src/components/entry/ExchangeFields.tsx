@@ -6,15 +6,14 @@ import {
   type BagStrength,
   type Effluent,
 } from '@cleartide/core';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
-import { TriangleAlertIcon } from '../../theme/icons';
-import { CallClinicButton } from '../alerts/CallClinicButton';
-import { Callout, Card, ChoiceButtons, Field, Row, Text } from '../ui';
+import { EffluentCallout } from '../alerts/EffluentCallout';
+import { Card, ChoiceButtons, Field, Row, Text } from '../ui';
 
 const OTHER_BAG = 'other';
 
@@ -49,42 +48,27 @@ export function LiveUf() {
 
 /** Gives the advice as soon as cloudy or bloody is chosen, without waiting for the server's alert. */
 export function EffluentAdvice() {
-  const t = useTranslate();
   const effluent = useWatch({ name: 'effluent' }) as Effluent | undefined;
   const isConnected = useConnectionStatus() === 'connected';
   const isUrgent = effluent === 'cloudy' || effluent === 'bloody';
   // The keyboard would cover the advice.
   useEffect(() => (isUrgent ? Keyboard.dismiss() : undefined), [isUrgent]);
   if (!isUrgent) return null;
-  return (
-    <Callout
-      tone="urgent"
-      icon={TriangleAlertIcon}
-      message={t(`safety.${effluent}Advice`)}
-      isAnnounced
-    >
-      {!isConnected && (
-        <Text variant="strong" tone="urgent">
-          {t('safety.notReceived')}
-        </Text>
-      )}
-      <CallClinicButton />
-    </Callout>
-  );
+  return <EffluentCallout effluent={effluent} isUnsent={!isConnected} />;
 }
 
 export function BagField({ hint }: { hint: string | undefined }) {
   const t = useTranslate();
   const { formatBag } = useFormatter();
   const { field, fieldState } = useController({ name: 'strengthPct' });
-  const strength = field.value as BagStrength | undefined;
-  const [isOtherBag, setIsOtherBag] = useState(OTHER_STRENGTHS.some((other) => other === strength));
+  // null means that "Other bag" is chosen but its kind is not.
+  const strength = field.value as BagStrength | null | undefined;
+  const isOtherBag = strength === null || OTHER_STRENGTHS.some((other) => other === strength);
   const listOptions = (strengths: readonly BagStrength[]) =>
     strengths.map((value) => ({ value, label: formatBag(value) }));
 
   function chooseBag(choice: BagStrength | typeof OTHER_BAG) {
     if (choice === OTHER_BAG && isOtherBag) return;
-    setIsOtherBag(choice === OTHER_BAG);
     field.onChange(choice === OTHER_BAG ? null : choice);
   }
 
@@ -103,7 +87,7 @@ export function BagField({ hint }: { hint: string | undefined }) {
         <ChoiceButtons
           label={t('exchange.otherBag')}
           options={listOptions(OTHER_STRENGTHS)}
-          value={strength}
+          value={strength ?? undefined}
           onChange={field.onChange}
         />
       )}

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useTranslate } from '../../i18n/hooks';
-import { showFieldErrors, useLeaveGuard, useSubmit } from '../form';
-import { useConfirm, useToast } from '../ui';
+import { showFieldErrors, useConfirmWarnings, useLeaveGuard, useSubmit } from '../form';
+import { useTapShield, useToast } from '../ui';
 
 interface EntryOptions<Output> {
   /** The server's messages by form field, when the record needs fixing. */
@@ -20,31 +20,24 @@ export function useEntrySubmit<Input extends FieldValues, Output>(
   { rejectedFields, hasOtherChanges = false, listWarnings, save }: EntryOptions<Output>
 ) {
   const t = useTranslate();
-  const confirm = useConfirm();
+  const confirmWarnings = useConfirmWarnings();
   const showToast = useToast();
+  const blockTaps = useTapShield();
   const isConnected = useConnectionStatus() === 'connected';
   const hasChanges = form.formState.isDirty || hasOtherChanges;
-  const { hasLeft, leaveAfterSave } = useLeaveGuard(hasChanges);
+  const { hasSaved, leaveAfterSave } = useLeaveGuard(hasChanges);
 
   const showRejection = useEffectEvent(() => void showFieldErrors(form, rejectedFields));
   useEffect(() => showRejection(), []);
 
-  const confirmWarnings = (warnings: string[]) =>
-    confirm({
-      title: t('form.unlikelyTitle'),
-      message: warnings.join('\n\n'),
-      confirmLabel: t('form.saveAnyway'),
-      cancelLabel: t('form.checkAgain'),
-    });
-
   return useSubmit(form, async (values) => {
-    if (hasLeft()) return;
+    if (hasSaved()) return;
     // An unchanged record is not written, so it keeps its exact values and its updatedAt.
     if (!hasChanges && !rejectedFields) return leaveAfterSave();
 
-    const warnings = listWarnings(values);
-    if (warnings.length > 0 && !(await confirmWarnings(warnings))) return;
+    if (!(await confirmWarnings(listWarnings(values)))) return;
     save(values);
+    blockTaps();
     showToast(t(isConnected ? 'form.saved' : 'form.savedOnPhone'));
     leaveAfterSave();
   });

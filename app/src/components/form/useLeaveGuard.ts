@@ -23,7 +23,7 @@ export function useLeaveGuard(hasChanges: boolean) {
   });
 
   return {
-    hasLeft: () => isSaved.current,
+    hasSaved: () => isSaved.current,
     leaveAfterSave() {
       isSaved.current = true;
       navigation.goBack();

@@ -22,7 +22,9 @@ export function HomeHeader({ alertCount }: { alertCount: number }) {
         <Text tone="muted">
           {isPatient ? t(`home.greeting.${getDayPeriod(clockTime)}`) : t('home.following')}
         </Text>
-        <Heading variant="title">{profile.displayName}</Heading>
+        <Heading variant="title" numberOfLines={2}>
+          {profile.displayName}
+        </Heading>
       </View>
       <IconButton
         icon={BellIcon}

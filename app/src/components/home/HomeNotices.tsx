@@ -1,28 +1,31 @@
 import { DAY_MS, getClockTime } from '@cleartide/core';
 import { useNavigation } from '@react-navigation/native';
 import { usePatient, useServices } from '../../hooks/contexts';
-import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useDelayedEntries } from '../../hooks/useDelayedEntries';
 import { useNoticePermission } from '../../hooks/useNoticePermission';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useOutbox } from '../../hooks/useOutbox';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
-import { isUserEntry } from '../../services/outbox/pendingWrite';
+import { selectWrites } from '../../services/outbox/pendingWrite';
 import { BellOffIcon, CircleAlertIcon, ClockIcon, CloudUploadIcon } from '../../theme/icons';
+import { EffluentCallout } from '../alerts/EffluentCallout';
 import { Button, Callout, ListGroup, ListRow } from '../ui';
+
+/** The server raises the urgent alert only once the exchange arrives, so until then Home gives the advice. */
+export function UnsentEffluentNotice() {
+  const effluent = selectWrites(useDelayedEntries(), 'record')
+    .map(({ payload: { record } }) =>
+      'effluent' in record && !record.deleted ? record.effluent : null
+    )
+    .find((appearance) => appearance === 'cloudy' || appearance === 'bloody');
+  return effluent ? <EffluentCallout effluent={effluent} isUnsent /> : null;
+}
 
 /** Points to entries that were refused, or that could not be sent yet. */
 export function UnsentNotice() {
   const t = useTranslate();
   const navigation = useNavigation();
-  const isConnected = useConnectionStatus() === 'connected';
-  const { rejectedCount, waitingCount } = useOutbox((writes) => {
-    const entries = writes.filter(isUserEntry);
-    const isDelayed = !isConnected || entries.some(({ attempts }) => attempts > 0);
-    return {
-      rejectedCount: entries.filter(({ rejection }) => rejection).length,
-      waitingCount: isDelayed ? entries.length : 0,
-    };
-  });
+  const entries = useDelayedEntries();
+  const rejectedCount = entries.filter(({ rejection }) => rejection).length;
   const openUnsent = () => navigation.navigate('Unsent');
 
   if (rejectedCount > 0) {
@@ -37,13 +40,13 @@ export function UnsentNotice() {
       </Callout>
     );
   }
-  if (waitingCount === 0) return null;
+  if (entries.length === 0) return null;
   return (
     <ListGroup>
       <ListRow
         icon={CloudUploadIcon}
         tone="warning"
-        title={t('unsent.waitingCount', { count: waitingCount })}
+        title={t('unsent.waitingCount', { count: entries.length })}
         onPress={openUnsent}
       />
     </ListGroup>
@@ -65,7 +68,7 @@ export function NotificationsDeniedNotice() {
   );
 }
 
-/** Tells a relative how old the last record is, because silence must not look like health. */
+/** Tells a relative how old the last record is, because no records also means no alerts. */
 export function LastRecordNotice({ lastRecordAt }: { lastRecordAt: string }) {
   const t = useTranslate();
   const { formatAge, formatDay } = useFormatter();

@@ -1,5 +1,6 @@
-import type { PatientSummary, VitalChart } from '@cleartide/core';
+import { addDays, type PatientSummary, type VitalChart } from '@cleartide/core';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePatient } from '../../hooks/contexts';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
@@ -7,7 +8,7 @@ import { DropletIcon, HeartPulseIcon, WeightIcon, type Icon } from '../../theme/
 import { TONES, type Tone } from '../../theme/tones';
 import { Card, Columns, HeroCard, Text } from '../ui';
 
-function FigureLabel({ label, icon: LabelIcon, tone }: { label: string; icon: Icon; tone: Tone }) {
+function ReadingLabel({ label, icon: LabelIcon, tone }: { label: string; icon: Icon; tone: Tone }) {
   return (
     <View className="flex-row items-start justify-between gap-1">
       <Text variant="label" tone={tone} className="flex-1">
@@ -18,14 +19,18 @@ function FigureLabel({ label, icon: LabelIcon, tone }: { label: string; icon: Ic
   );
 }
 
-function TodayUfCard({ summary }: { summary: PatientSummary }) {
+export function UfCard({ summary }: { summary: PatientSummary }) {
   const t = useTranslate();
   const { formatValue, formatUf, formatDay } = useFormatter();
   const navigation = useNavigation();
-  const { today } = usePatient();
-  const { todayUfMl, todaySessionCount, previousUf } = summary;
-  const unitText = todayUfMl
-    ? t(todayUfMl > 0 ? 'uf.removed' : 'uf.retained', { amount: 'mL' })
+  const { today, profile } = usePatient();
+  const { todaySessionCount, previousUf } = summary;
+  // A night counts on the day on which it started, so on APD today usually has no sessions.
+  const isLastNight =
+    profile.modality === 'APD' && todaySessionCount === 0 && previousUf?.day === addDays(today, -1);
+  const shownUfMl = isLastNight ? previousUf.ufMl : summary.todayUfMl;
+  const unitText = shownUfMl
+    ? t(shownUfMl > 0 ? 'uf.removed' : 'uf.retained', { amount: 'mL' })
     : 'mL';
   return (
     <HeroCard
@@ -33,8 +38,12 @@ function TodayUfCard({ summary }: { summary: PatientSummary }) {
         navigation.navigate('Tabs', { screen: 'Records', params: { kind: 'exchanges' } })
       }
     >
-      <FigureLabel label={t('home.todayUf')} icon={DropletIcon} tone="primary" />
-      {todayUfMl === null ? (
+      <ReadingLabel
+        label={t(isLastNight ? 'home.lastNightUf' : 'home.todayUf')}
+        icon={DropletIcon}
+        tone="primary"
+      />
+      {shownUfMl === null ? (
         <Text variant="title" className="py-2">
           {t('home.nothingToday')}
         </Text>
@@ -43,28 +52,32 @@ function TodayUfCard({ summary }: { summary: PatientSummary }) {
           <View className="flex-row flex-wrap items-baseline">
             <Text
               variant="figure"
-              tone={todayUfMl < 0 ? 'warning' : 'neutral'}
-            >{`${formatValue('dailyUf', todayUfMl)} `}</Text>
+              tone={shownUfMl < 0 ? 'warning' : 'neutral'}
+            >{`${formatValue('dailyUf', shownUfMl)} `}</Text>
             <Text variant="heading">{unitText}</Text>
           </View>
-          <Text>{t('home.sessionCount', { count: todaySessionCount })}</Text>
+          <Text>
+            {isLastNight
+              ? t('home.countsOnYesterday')
+              : t('home.sessionCount', { count: todaySessionCount })}
+          </Text>
         </>
       )}
-      {previousUf && (
+      {previousUf && !isLastNight && (
         <Text tone="muted">{`${formatDay(previousUf.day, today)}: ${formatUf(previousUf.ufMl)}`}</Text>
       )}
     </HeroCard>
   );
 }
 
-interface FigureTileProps {
+interface ReadingTileProps {
   chart: VitalChart;
   icon: Icon;
   tone: Tone;
   reading: { value: string; detail: string; takenAt: string } | undefined;
 }
 
-function FigureTile({ chart, icon, tone, reading }: FigureTileProps) {
+function ReadingTile({ chart, icon, tone, reading }: ReadingTileProps) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const navigation = useNavigation();
@@ -77,7 +90,7 @@ function FigureTile({ chart, icon, tone, reading }: FigureTileProps) {
         navigation.navigate('Tabs', { screen: 'Records', params: { kind: 'vitals', chart } })
       }
     >
-      <FigureLabel
+      <ReadingLabel
         label={t(chart === 'pressure' ? 'home.pressure' : 'measure.weight')}
         icon={icon}
         tone={tone}
@@ -99,10 +112,12 @@ function FigureTile({ chart, icon, tone, reading }: FigureTileProps) {
   );
 }
 
-export function SummaryCards({ summary }: { summary: PatientSummary }) {
+export const ReadingTiles = memo(function ReadingTiles({
+  lastPressure,
+  lastWeight,
+}: Pick<PatientSummary, 'lastPressure' | 'lastWeight'>) {
   const { formatPressure, formatMeasurement, formatWeightDifference, getUnit } = useFormatter();
   const { dryWeightKg } = usePatient().profile;
-  const { lastPressure, lastWeight } = summary;
   const pressureReading = lastPressure && {
     value: formatPressure(lastPressure),
     detail: getUnit('systolic'),
@@ -116,17 +131,9 @@ export function SummaryCards({ summary }: { summary: PatientSummary }) {
       }
     : undefined;
   return (
-    <>
-      <TodayUfCard summary={summary} />
-      <Columns>
-        <FigureTile
-          chart="pressure"
-          icon={HeartPulseIcon}
-          tone="accent"
-          reading={pressureReading}
-        />
-        <FigureTile chart="weight" icon={WeightIcon} tone="good" reading={weightReading} />
-      </Columns>
-    </>
+    <Columns>
+      <ReadingTile chart="pressure" icon={HeartPulseIcon} tone="accent" reading={pressureReading} />
+      <ReadingTile chart="weight" icon={WeightIcon} tone="good" reading={weightReading} />
+    </Columns>
   );
-}
+});

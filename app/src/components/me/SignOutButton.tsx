@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccount, useServices } from '../../hooks/contexts';
 import { useTranslate } from '../../i18n/hooks';
-import { isUserEntry } from '../../services/outbox/pendingWrite';
+import { listUnsentEntries } from '../../services/outbox/pendingWrite';
 import { LogOutIcon } from '../../theme/icons';
 import { Button, useConfirm, type ButtonProps } from '../ui';
 
-/** Signing out must work offline too, so the server gets only a moment to hear of it. */
+/** Signing out must work offline too, so its request has a short timeout. */
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
 export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
@@ -23,7 +23,7 @@ export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
   });
 
   async function confirmSignOut() {
-    const count = outbox.listWrites().filter(isUserEntry).length;
+    const count = listUnsentEntries(outbox.listWrites()).length;
     const message = count > 0 ? t('me.signOutUnsent', { count }) : t('me.signOutMessage');
     if (await confirm({ title: t('me.signOutTitle'), message, confirmLabel: t('me.signOut') }))
       signOut.mutate();

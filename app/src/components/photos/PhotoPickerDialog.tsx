@@ -20,7 +20,7 @@ interface PhotoPickerDialogProps {
 export function PhotoPickerDialog({ onPicked, onClose }: PhotoPickerDialogProps) {
   const t = useTranslate();
   const { platform } = useServices();
-  const picking = useMutation({
+  const pickMutation = useMutation({
     async mutationFn(source: ImageSource) {
       const image = await platform.pickImage(source);
       if (image === 'denied' || image === 'cancelled') return image;
@@ -33,17 +33,17 @@ export function PhotoPickerDialog({ onPicked, onClose }: PhotoPickerDialogProps)
 
   return (
     <Dialog title={t('photo.add')} onDismiss={onClose}>
-      {picking.isSuccess && picking.data === 'denied' && (
+      {pickMutation.isSuccess && pickMutation.data === 'denied' && (
         <Callout
           tone="warning"
           icon={LockIcon}
-          message={t(`photo.denied.${picking.variables}`)}
+          message={t(`photo.denied.${pickMutation.variables}`)}
           isAnnounced
         >
           <Button label={t('common.openSettings')} onPress={platform.openSystemSettings} />
         </Callout>
       )}
-      {picking.isError && (
+      {pickMutation.isError && (
         <Callout tone="urgent" icon={CircleAlertIcon} message={t('photo.unreadable')} isAnnounced />
       )}
       {SOURCES.map(({ source, icon }) => (
@@ -52,8 +52,8 @@ export function PhotoPickerDialog({ onPicked, onClose }: PhotoPickerDialogProps)
           variant="secondary"
           icon={icon}
           label={t(`photo.source.${source}`)}
-          isBusy={picking.isPending && picking.variables === source}
-          onPress={() => picking.mutate(source)}
+          isBusy={pickMutation.isPending && pickMutation.variables === source}
+          onPress={() => pickMutation.mutate(source)}
         />
       ))}
       <Button variant="link" label={t('common.cancel')} onPress={onClose} />

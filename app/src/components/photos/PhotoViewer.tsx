@@ -25,7 +25,7 @@ export function PhotoViewer({
   const { width, height } = useWindowDimensions();
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
-  function transformBy(scaleFactor: number, deltaX: number, deltaY: number) {
+  function updateTransform(scaleFactor: number, deltaX: number, deltaY: number) {
     'worklet';
     const previous = transform.get();
     const scale = clamp(previous.scale * scaleFactor, 1, MAX_SCALE);
@@ -37,11 +37,11 @@ export function PhotoViewer({
   }
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange((event) => transformBy(event.scaleChange, 0, 0)),
-    Gesture.Pan().onChange((event) => transformBy(1, event.changeX, event.changeY)),
+    Gesture.Pinch().onChange((event) => updateTransform(event.scaleChange, 0, 0)),
+    Gesture.Pan().onChange((event) => updateTransform(1, event.changeX, event.changeY)),
     Gesture.Tap()
       .numberOfTaps(2)
-      .onEnd(() => transformBy(transform.get().scale > 1 ? 1 / MAX_SCALE : ZOOM_STEP, 0, 0))
+      .onEnd(() => updateTransform(transform.get().scale > 1 ? 1 / MAX_SCALE : ZOOM_STEP, 0, 0))
   );
   const imageStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
@@ -82,12 +82,12 @@ export function PhotoViewer({
               <IconButton
                 icon={ZoomOutIcon}
                 accessibilityLabel={t('photo.zoomOut')}
-                onPress={() => transformBy(1 / ZOOM_STEP, 0, 0)}
+                onPress={() => updateTransform(1 / ZOOM_STEP, 0, 0)}
               />
               <IconButton
                 icon={ZoomInIcon}
                 accessibilityLabel={t('photo.zoomIn')}
-                onPress={() => transformBy(ZOOM_STEP, 0, 0)}
+                onPress={() => updateTransform(ZOOM_STEP, 0, 0)}
               />
             </Row>
           </Row>

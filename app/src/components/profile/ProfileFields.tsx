@@ -15,6 +15,13 @@ export function ProfileFields() {
         autoComplete="name"
         autoCapitalize="words"
       />
+      <FormTextField
+        name="contactPhone"
+        label={t('profile.contactPhone')}
+        hint={t('profile.contactPhoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <FormDateField
         name="birthDate"
         label={t('profile.birthDate')}

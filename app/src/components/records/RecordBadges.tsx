@@ -1,4 +1,11 @@
-import { isLabTest, isMachineSession, type PatientRecord } from '@cleartide/core';
+import {
+  extractReadings,
+  findViolation,
+  isLabTest,
+  isMachineSession,
+  type PatientRecord,
+} from '@cleartide/core';
+import { usePatient } from '../../hooks/contexts';
 import { useTranslate } from '../../i18n/hooks';
 import type { SyncState } from '../../services/outbox/overlayRecords';
 import {
@@ -17,6 +24,10 @@ export function RecordBadges({
   syncState: SyncState | undefined;
 }) {
   const t = useTranslate();
+  const { profile } = usePatient();
+  const isOutOfRange = extractReadings(record).some(
+    (reading) => reading.metric !== 'effluent' && findViolation(reading, profile)
+  );
   const effluent = 'effluent' in record ? record.effluent : null;
   return (
     <>
@@ -25,6 +36,9 @@ export function RecordBadges({
       )}
       {(effluent === 'cloudy' || effluent === 'bloody') && (
         <Badge tone="urgent" icon={TriangleAlertIcon} label={t(`effluent.${effluent}`)} />
+      )}
+      {isOutOfRange && (
+        <Badge tone="warning" icon={CircleAlertIcon} label={t('records.outOfRange')} />
       )}
       {'test' in record && !isLabTest(record.test) && (
         <Badge tone="muted" label={t('lab.notMonitored')} />

@@ -18,7 +18,7 @@ export function FailureScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-/** Replaces a screen that failed to render with a way back, in place of a closed app. */
+/** Replaces a screen that failed to render with a retry button, so that the app does not crash. */
 export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 

@@ -12,7 +12,7 @@ import { useFormatter, useTranslate } from '../../i18n/hooks';
 import { ChartLineIcon } from '../../theme/icons';
 import { Card, EmptyState, Heading, Row, SegmentedControl, Text } from '../ui';
 import { TrendChart, type ChartTrends } from './TrendChart';
-import { listTrendFigures, TrendStatistics } from './TrendStatistics';
+import { listTrendStatistics, TrendStatistics } from './TrendStatistics';
 
 interface TrendCardProps {
   kind: RecordKind;
@@ -38,10 +38,10 @@ export function TrendCard({ kind, title, measure, secondMeasure }: TrendCardProp
   }, [measure, secondMeasure, kind, records, range, profile]);
 
   const unit = trends ? formatter.getUnit(measure, trends[0].labUnit) : '';
-  const spokenFigures = (trends ?? []).map((trend) =>
+  const accessibilitySummaries = (trends ?? []).map((trend) =>
     [
       t(`measure.${trend.measure}`),
-      ...listTrendFigures(trend, formatter, t).map(
+      ...listTrendStatistics(trend, formatter, t).map(
         ({ label, value }) => `${label} ${value} ${unit}`
       ),
     ].join(', ')
@@ -68,7 +68,7 @@ export function TrendCard({ kind, title, measure, secondMeasure }: TrendCardProp
           range={range}
           accessibilityLabel={[
             t('trend.chartLabel', { title, days: dayCount }),
-            ...spokenFigures,
+            ...accessibilitySummaries,
           ].join('. ')}
         />
       ) : (

@@ -13,7 +13,13 @@ import { Circle } from 'react-native-svg';
 import { usePatient } from '../../hooks/contexts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
-import { CHART_THEME, REFERENCE_LINE_STYLES } from '../../theme/chart';
+import {
+  CHART_THEME,
+  getReferenceLineTone,
+  getSeriesTone,
+  REFERENCE_LINE_STYLES,
+} from '../../theme/chart';
+import { TONES } from '../../theme/tones';
 import { Text } from '../ui';
 import {
   buildBarRows,
@@ -41,9 +47,13 @@ function buildChartModel(trends: ChartTrends, range: DayRange, formatter: Format
     measure === 'dailyUf'
       ? buildBarRows(firstLine, range)
       : buildLineRows(firstLine, secondLine, range);
-  const referenceLines = trends
-    .flatMap((trend) => trend.referenceLines)
-    .map(({ kind, value }) => ({ y: convertValue(value), ...REFERENCE_LINE_STYLES[kind] }));
+  const referenceLines = trends.flatMap((trend) =>
+    trend.referenceLines.map(({ kind, value }) => ({
+      y: convertValue(value),
+      color: TONES[getReferenceLineTone(trend.measure, kind)].color,
+      ...REFERENCE_LINE_STYLES[kind],
+    }))
+  );
   const values = rows
     .flatMap(({ first, second }) => [first, second])
     .filter((value) => value !== null);
@@ -123,7 +133,7 @@ export function TrendChart({
             data={rows}
             xKey="x"
             series={[
-              { yKey: 'first', color: colors['primary-text'], ...stroke },
+              { yKey: 'first', color: TONES[getSeriesTone(measure)].color, ...stroke },
               {
                 yKey: 'second',
                 color: colors[isBarChart ? 'warning-text' : 'accent-text'],

@@ -2,9 +2,10 @@ import type { Formatter, Trend } from '@cleartide/core';
 import { View } from 'react-native';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import type { AppTranslate } from '../../i18n/i18n';
+import { getReferenceLineTone, getSeriesTone } from '../../theme/chart';
 import { Row, Text } from '../ui';
 
-export function listTrendFigures(
+export function listTrendStatistics(
   { measure, labUnit, statistics }: Trend,
   formatter: Formatter,
   t: AppTranslate
@@ -32,12 +33,12 @@ export function TrendStatistics({ trend, isNamed }: { trend: Trend; isNamed: boo
   return (
     <View className="gap-1.5 border-t border-hairline pt-3">
       {isNamed && (
-        <Text variant="strong" tone={measure === 'diastolic' ? 'accent' : 'primary'}>
+        <Text variant="strong" tone={getSeriesTone(measure)}>
           {t(`measure.${measure}`)}
         </Text>
       )}
       <Row isSpread>
-        {listTrendFigures(trend, formatter, t).map(({ label, value }) => (
+        {listTrendStatistics(trend, formatter, t).map(({ label, value }) => (
           <View key={label} accessible className="max-w-full">
             <Text variant="caption" tone="muted">
               {label}
@@ -48,7 +49,7 @@ export function TrendStatistics({ trend, isNamed }: { trend: Trend; isNamed: boo
       </Row>
       <Row isSpread>
         {referenceLines.map(({ kind, value }) => (
-          <Text key={kind} variant="caption" tone={kind === 'dryWeight' ? 'good' : 'warning'}>
+          <Text key={kind} variant="caption" tone={getReferenceLineTone(measure, kind)}>
             {t(`trend.line.${kind}`, { value: formatter.formatValue(measure, value, labUnit) })}
           </Text>
         ))}

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
-interface Question {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -13,42 +13,42 @@ interface Question {
 }
 
 const [ConfirmContext, useConfirm] =
-  createRequiredContext<(question: Question) => Promise<boolean>>('ConfirmContext');
+  createRequiredContext<(question: Confirmation) => Promise<boolean>>('ConfirmContext');
 export { useConfirm };
 
-/** Provides `useConfirm`, which asks a question in a dialog and resolves with the answer. */
+/** Provides `useConfirm`, which asks in a dialog and resolves with the answer. */
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const t = useTranslate();
-  const [question, setQuestion] = useState<
-    Question & { resolve: (isConfirmed: boolean) => void }
+  const [confirmation, setConfirmation] = useState<
+    Confirmation & { resolve: (isConfirmed: boolean) => void }
   >();
 
-  const askQuestion = useCallback(
-    (newQuestion: Question) =>
-      new Promise<boolean>((resolve) => setQuestion({ ...newQuestion, resolve })),
+  const requestConfirmation = useCallback(
+    (newConfirmation: Confirmation) =>
+      new Promise<boolean>((resolve) => setConfirmation({ ...newConfirmation, resolve })),
     []
   );
 
-  function answerQuestion(isConfirmed: boolean) {
-    setQuestion(undefined);
-    question?.resolve(isConfirmed);
+  function resolveConfirmation(isConfirmed: boolean) {
+    setConfirmation(undefined);
+    confirmation?.resolve(isConfirmed);
   }
 
   return (
-    <ConfirmContext value={askQuestion}>
+    <ConfirmContext value={requestConfirmation}>
       {children}
-      {question && (
-        <Dialog title={question.title} onDismiss={() => answerQuestion(false)}>
-          <Text className="mb-2">{question.message}</Text>
+      {confirmation && (
+        <Dialog title={confirmation.title} onDismiss={() => resolveConfirmation(false)}>
+          <Text className="mb-2">{confirmation.message}</Text>
           <Button
             variant="destructive"
-            label={question.confirmLabel}
-            onPress={() => answerQuestion(true)}
+            label={confirmation.confirmLabel}
+            onPress={() => resolveConfirmation(true)}
           />
           {/* The safe answer is last, where the second tap of a double tap on Save lands. */}
           <Button
-            label={question.cancelLabel ?? t('common.cancel')}
-            onPress={() => answerQuestion(false)}
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            onPress={() => resolveConfirmation(false)}
           />
         </Dialog>
       )}

@@ -10,6 +10,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 export interface PagedQueryState extends QueryState {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
+  isRefetchError?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
 
@@ -23,7 +24,10 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'g
 
 /** Loads the next page, unless a fetch is already in progress. */
 export function loadNextPage(query: PagedQueryState): void {
-  if (query.hasNextPage) query.fetchNextPage?.({ cancelRefetch: false });
+  if (!query.hasNextPage) return;
+  // A new page would clear the error, and the earlier pages would then stay stale.
+  if (query.isRefetchError) query.refetch();
+  else query.fetchNextPage?.({ cancelRefetch: false });
 }
 
 /** Scrolling loads pages by itself. This button is for screen readers and for retrying. */

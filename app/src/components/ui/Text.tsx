@@ -16,7 +16,7 @@ const VARIANT_CLASSES = {
   tab: 'text-tab font-semibold',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   /** `inverse` is for text on a solid colour. */
   tone?: Tone | 'inverse';

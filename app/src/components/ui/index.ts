@@ -22,6 +22,7 @@ export * from './Screen';
 export * from './ScreenIntro';
 export * from './Skeleton';
 export * from './StepProgress';
+export * from './TapShieldProvider';
 export * from './Text';
 export * from './TextField';
 export * from './ToastProvider';

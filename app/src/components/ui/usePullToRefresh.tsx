@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/contexts';
 
 /** Returns a `refreshControl` that sends what is waiting and reloads everything. */
 export function usePullToRefresh() {
-  const { isPending, mutate } = useMutation({ mutationFn: useAccount().synchronize });
+  const { isPending, mutate } = useMutation({ mutationFn: useAccount().synchronizeData });
   return (
     <RefreshControl
       refreshing={isPending}

@@ -26,9 +26,9 @@ export function usePhoto(source: PhotoSource) {
     queryKey: queryKeys.photo(fileId),
     queryFn: async () => readAsDataUri(await api.downloadImage(fileId)),
     enabled: fileId !== '',
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 5 * MINUTE_MS,
-    meta: { memoryOnly: true },
+    meta: { memoryOnly: true, ignoresServerChanges: true },
   });
   const unsentUri = useMemo(
     () => (writeId === undefined ? undefined : outbox.readImage(writeId)),

@@ -73,23 +73,23 @@ export function useRecords<Kind extends RecordKind>(kind: Kind) {
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
   const { api } = useAccount();
   const { records, syncStates, query: listQuery } = useRecords(kind);
-  const isKnown =
+  const isCached =
     id === undefined ||
     syncStates.has(id) ||
     listQuery.data?.pages.some(({ items }) => items.some((item) => item.id === id));
   const query = useQuery({
     queryKey: queryKeys.record(id ?? ''),
     queryFn: () => api.getRecord(kind, id ?? ''),
-    enabled: !isKnown,
+    enabled: !isCached,
     meta: { memoryOnly: true },
   });
 
-  const isGone = query.data?.deleted === true || hasStatus(query.error, 404);
-  const fetched: RecordByKind[Kind] | undefined = isGone ? undefined : query.data;
-  const record = isKnown ? records.find((candidate) => candidate.id === id) : fetched;
+  const isDeletedOnServer = query.data?.deleted === true || hasStatus(query.error, 404);
+  const fetched: RecordByKind[Kind] | undefined = isDeletedOnServer ? undefined : query.data;
+  const record = isCached ? records.find((candidate) => candidate.id === id) : fetched;
   return {
     record,
-    isDeleted: !record && (isKnown || isGone),
+    isDeleted: !record && (isCached || isDeletedOnServer),
     syncState: syncStates.get(id ?? ''),
     query,
   };

@@ -45,6 +45,8 @@ export const en = {
       'Blood in the fluid can need treatment. Call your clinic now. If you cannot reach them, or feel very unwell, call emergency services.',
     familyAdvice:
       'Check on them now and call their clinic. If you cannot reach it, or they are very unwell, call emergency services.',
+    checkMachineFluid:
+      'The machine cannot see your fluid, so look at it after each night. If it is cloudy or bloody, call your clinic at once.',
     laterClearBag: 'A clear bag since then does not rule out an infection.',
     notReceived: 'There is no connection, so your clinic has not received this.',
   },
@@ -82,8 +84,10 @@ export const en = {
     setupTitle: 'Profile Setup',
     editTitle: 'Edit profile',
     name: 'Your name',
+    contactPhone: 'Phone number (optional)',
     birthDate: 'Birth date',
     sex: 'Sex',
+    contactPhoneHint: 'So that your care team can call you.',
     dialysisStart: 'Dialysis start date',
     modality: 'Type of dialysis',
     modalities: { CAPD: 'CAPD (by hand)', APD: 'APD (machine)' },
@@ -107,10 +111,12 @@ export const en = {
     empty: 'No records yet — add your first exchange',
     emptyForFamily: '{{name}} has no records yet',
     todayUf: "Today's UF",
+    lastNightUf: "Last night's UF",
     nothingToday: 'No exchange yet today',
     sessionCount_one: 'From {{count}} exchange so far',
     sessionCount_other: 'From {{count}} exchanges so far',
     pressure: 'Pressure',
+    countsOnYesterday: 'With any other exchange yesterday',
     noReading: 'No reading yet',
     stillOutOfRange: 'Acknowledged, still out of range',
     lastRecord: 'Last record: {{age}}',
@@ -132,6 +138,7 @@ export const en = {
     current: 'Current',
     earlier: 'Earlier',
     acknowledge: 'Acknowledge',
+    advice: 'If this value is right, tell your clinic.',
     opensRecord: 'Opens the record',
     notReviewed: 'The care team has not reviewed this yet.',
     reviewedBy: 'Reviewed by {{name}}.',
@@ -144,6 +151,7 @@ export const en = {
     alertTitle: 'New Cleartide alert',
     alertBody: 'Tap to see it.',
     reminderTitle: 'Cleartide reminder',
+    unsentBody: 'Some entries are not sent yet. Open Cleartide when you have a connection.',
     reminderBody: 'Your {{time}} exchange is due.',
   },
   form: {
@@ -223,6 +231,7 @@ export const en = {
     dayTotal: 'Total {{total}}',
     machine: 'Machine',
     machineNote: 'The dialysis machine sent this session. It cannot be edited or deleted.',
+    outOfRange: 'Out of range',
     notReported: 'Not reported',
     stored: 'In the clinic record',
     onThisPhone: 'On this phone',
@@ -259,7 +268,7 @@ export const en = {
     rejectedCount_other: '{{count}} entries were not saved to your clinic record.',
     review: 'See why',
     explanation:
-      'These are safe on this phone and go out by themselves once there is a connection. Your clinic cannot see them yet.',
+      'These are safe on this phone. They go out when Cleartide is open and has a connection. Your clinic cannot see them yet.',
     sendNow: 'Try now',
     empty: 'Everything is sent',
     discardTitle: 'Discard this entry?',
@@ -276,6 +285,8 @@ export const en = {
     recordTitle: 'From the care team',
     currentPrescription: 'Current prescription',
     earlierPrescription: 'Earlier prescription',
+    reinstated:
+      'The care team withdrew a newer prescription, so this one applies again. Ask them if you are unsure.',
     replaced: 'A newer prescription has replaced this one.',
     regimen: 'Dialysis regimen',
     exchanges: 'Exchanges each day',
@@ -365,8 +376,11 @@ export const en = {
   },
   notifications: {
     title: 'Notifications',
+    urgentOffTitle: 'Turn off urgent alerts?',
     howTitle: 'How alerts reach you',
+    urgentOffMessage: 'You could miss an urgent alert while the app is closed.',
     withPush: 'Alerts appear in the app, and as notifications on this phone.',
+    turnOff: 'Turn off',
     withoutPush:
       'Alerts appear at once while the app is open. This version cannot show notifications for them while it is closed.',
     sentTo: {

@@ -48,6 +48,8 @@ export const es: AppMessages = {
       'La sangre en el líquido puede requerir tratamiento. Llame ahora a su clínica. Si no contestan o se encuentra muy mal, llame a emergencias.',
     familyAdvice:
       'Compruebe ahora cómo está y llame a su clínica. Si no contestan o se encuentra muy mal, llame a emergencias.',
+    checkMachineFluid:
+      'La máquina no ve el líquido, así que mírelo tras cada noche. Si está turbio o con sangre, llame enseguida a su clínica.',
     laterClearBag: 'Que después saliera una bolsa clara no descarta una infección.',
     notReceived: 'No hay conexión, así que su clínica no ha recibido esto.',
   },
@@ -86,8 +88,10 @@ export const es: AppMessages = {
     setupTitle: 'Crear el perfil',
     editTitle: 'Editar el perfil',
     name: 'Su nombre',
+    contactPhone: 'Teléfono (opcional)',
     birthDate: 'Fecha de nacimiento',
     sex: 'Sexo',
+    contactPhoneHint: 'Para que su equipo médico pueda llamarle.',
     dialysisStart: 'Fecha de inicio de la diálisis',
     modality: 'Tipo de diálisis',
     modalities: { CAPD: 'DPCA (manual)', APD: 'DPA (máquina)' },
@@ -112,10 +116,12 @@ export const es: AppMessages = {
     empty: 'Aún no hay registros — añada su primer intercambio',
     emptyForFamily: '{{name}} aún no tiene registros',
     todayUf: 'UF de hoy',
+    lastNightUf: 'UF de anoche',
     nothingToday: 'Hoy aún no hay intercambios',
     sessionCount_one: 'De {{count}} intercambio hasta ahora',
     sessionCount_other: 'De {{count}} intercambios hasta ahora',
     pressure: 'Presión',
+    countsOnYesterday: 'Con los demás intercambios de ayer',
     noReading: 'Aún sin medir',
     stillOutOfRange: 'Vistas, pero aún fuera de rango',
     lastRecord: 'Último registro: {{age}}',
@@ -137,6 +143,7 @@ export const es: AppMessages = {
     current: 'Actuales',
     earlier: 'Anteriores',
     acknowledge: 'Marcar como vista',
+    advice: 'Si el valor es correcto, avise a su clínica.',
     opensRecord: 'Abre el registro',
     notReviewed: 'El equipo médico aún no la ha revisado.',
     reviewedBy: 'Revisada por {{name}}.',
@@ -149,6 +156,7 @@ export const es: AppMessages = {
     alertTitle: 'Nueva alerta de Cleartide',
     alertBody: 'Toque para verla.',
     reminderTitle: 'Recordatorio de Cleartide',
+    unsentBody: 'Hay entradas sin enviar. Abra Cleartide cuando tenga conexión.',
     reminderBody: 'Es la hora de su intercambio ({{time}}).',
   },
   form: {
@@ -240,6 +248,7 @@ export const es: AppMessages = {
     dayTotal: 'Total {{total}}',
     machine: 'Máquina',
     machineNote: 'Esta sesión la envió la máquina de diálisis. No se puede editar ni eliminar.',
+    outOfRange: 'Fuera de rango',
     notReported: 'No indicado',
     stored: 'En la historia clínica',
     onThisPhone: 'En este teléfono',
@@ -276,7 +285,7 @@ export const es: AppMessages = {
     rejectedCount_other: '{{count}} entradas no se guardaron en su historia clínica.',
     review: 'Ver por qué',
     explanation:
-      'Están a salvo en este teléfono y se enviarán solas cuando haya conexión. Su clínica aún no puede verlas.',
+      'Están a salvo en este teléfono. Se envían cuando Cleartide está abierta y hay conexión. Su clínica aún no puede verlas.',
     sendNow: 'Intentar ahora',
     empty: 'Todo está enviado',
     discardTitle: '¿Descartar esta entrada?',
@@ -293,6 +302,8 @@ export const es: AppMessages = {
     recordTitle: 'Del equipo médico',
     currentPrescription: 'Prescripción actual',
     earlierPrescription: 'Prescripción anterior',
+    reinstated:
+      'El equipo médico retiró una prescripción más reciente, así que vuelve a valer esta. Pregúnteles si tiene dudas.',
     replaced: 'Una prescripción más reciente ha sustituido a esta.',
     regimen: 'Pauta de diálisis',
     exchanges: 'Intercambios de cada día',
@@ -388,8 +399,11 @@ export const es: AppMessages = {
   },
   notifications: {
     title: 'Avisos',
+    urgentOffTitle: '¿Desactivar las alertas urgentes?',
     howTitle: 'Cómo le llegan las alertas',
+    urgentOffMessage: 'Podría perderse una alerta urgente con la aplicación cerrada.',
     withPush: 'Las alertas aparecen en la aplicación y como notificaciones en este teléfono.',
+    turnOff: 'Desactivar',
     withoutPush:
       'Las alertas aparecen al momento con la aplicación abierta. Esta versión no puede notificarlas si está cerrada.',
     sentTo: {

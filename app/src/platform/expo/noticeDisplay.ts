@@ -8,7 +8,7 @@ const PERMISSION_REQUESTED_KEY = 'noticePermissionRequested';
 
 const noticeTargetSchema: z.ZodType<NoticeTarget> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('alert'), alertId: z.string() }),
-  z.object({ type: z.literal('reminder') }),
+  z.object({ type: z.enum(['reminder', 'unsent']) }),
 ]);
 
 /** Android shows its permission prompt only once a channel exists. */

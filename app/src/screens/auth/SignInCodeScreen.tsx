@@ -14,7 +14,7 @@ import { useServices } from '../../hooks/contexts';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useTranslate } from '../../i18n/hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { UnreachableError } from '../../services/http/requestError';
+import { isRefusal, UnreachableError } from '../../services/http/requestError';
 import { ShieldCheckIcon } from '../../theme/icons';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -31,6 +31,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const verification = useMutation({
     mutationFn: async (enteredCode: string) =>
       session.signIn(await authApi.verifyCode({ ...contact, code: enteredCode })),
+    onError: (error) => isRefusal(error) && setCode(''),
   });
   const resend = useMutation({
     mutationFn: () => authApi.requestCode(contact),

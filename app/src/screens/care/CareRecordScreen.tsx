@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { CareRecordHeader } from '../../components/care/CareRecordCard';
 import { describeDose } from '../../components/care/describeDose';
 import {
@@ -26,10 +26,10 @@ export function CareRecordScreen({ route, navigation }: ScreenProps<'CareRecord'
   const { careRecords, currentPrescription, query } = useCareRecords();
   const record = careRecords.find(({ id }) => id === careRecordId);
 
-  const [wasUnread] = useState(record?.read === false);
+  const isUnread = query.data?.find(({ id }) => id === careRecordId)?.read === false;
   useEffect(() => {
-    if (wasUnread) outbox.add('careRecordRead', { careRecordId });
-  }, [wasUnread, outbox, careRecordId]);
+    if (isUnread) outbox.add('careRecordRead', { careRecordId });
+  }, [isUnread, outbox, careRecordId]);
 
   if (!record) {
     return (
@@ -48,6 +48,9 @@ export function CareRecordScreen({ route, navigation }: ScreenProps<'CareRecord'
       <CareRecordHeader record={record} isCurrentPrescription={isCurrentPrescription} />
       {type === 'prescription' && !isCurrentPrescription && (
         <Callout tone="warning" message={t('care.replaced')} />
+      )}
+      {isCurrentPrescription && record.hasWithdrawnSuccessor && (
+        <Callout tone="warning" message={t('care.reinstated')} />
       )}
       {body !== '' && (
         <Card>

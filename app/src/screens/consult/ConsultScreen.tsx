@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { CallClinicButton } from '../../components/alerts/CallClinicButton';
 import { Composer } from '../../components/consult/Composer';
 import { MessageList } from '../../components/consult/MessageList';
 import { EmptyState, QueryBoundary, Text } from '../../components/ui';
+import { usePatient } from '../../hooks/contexts';
 import {
   useMarkMessagesRead,
   useMessages,
@@ -20,20 +21,22 @@ import { useTranslate } from '../../i18n/hooks';
 import { MessageCircleIcon } from '../../theme/icons';
 
 /** Reports the thread as read only while it is really on screen. */
-function useReadReceipt(messages: ThreadMessage[], isFocused: boolean) {
+function useReadReceipt(messages: ThreadMessage[], isEndVisible: boolean) {
   const markMessagesRead = useMarkMessagesRead();
   const unreadCount = useUnreadCount();
   const connectionStatus = useConnectionStatus();
-  const newestStoredId = messages
-    .filter(({ state }) => state === 'sent' || state === 'read')
-    .at(-1)?.id;
+  const { user } = usePatient();
+  const newestReceivedId = messages.filter(({ senderId }) => senderId !== user.id).at(-1)?.id;
 
   function sendReceipt() {
-    const isOnScreen = isFocused && AppState.currentState !== 'background';
-    if (isOnScreen && unreadCount > 0 && newestStoredId) markMessagesRead(newestStoredId);
+    const isOnScreen = isEndVisible && AppState.currentState !== 'background';
+    if (isOnScreen && unreadCount > 0 && newestReceivedId) markMessagesRead(newestReceivedId);
   }
   const onThreadChange = useEffectEvent(sendReceipt);
-  useEffect(() => onThreadChange(), [isFocused, unreadCount, newestStoredId, connectionStatus]);
+  useEffect(
+    () => onThreadChange(),
+    [isEndVisible, unreadCount, newestReceivedId, connectionStatus]
+  );
   useOnForeground(sendReceipt);
 }
 
@@ -60,7 +63,9 @@ export function ConsultScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { messages, query } = useMessages({ isPolling: isFocused });
-  useReadReceipt(messages, isFocused);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  // A thread that is not fully loaded can lack a message that the receipt would cover.
+  useReadReceipt(messages, isFocused && isAtEnd && !query.isStale && !query.isError);
 
   return (
     <KeyboardAvoidingView
@@ -70,7 +75,7 @@ export function ConsultScreen() {
     >
       <EmergencyNote />
       {messages.length > 0 ? (
-        <MessageList messages={messages} query={query} />
+        <MessageList messages={messages} query={query} onAtEndChange={setIsAtEnd} />
       ) : (
         <ScrollView contentContainerClassName="p-gutter">
           <QueryBoundary query={query}>

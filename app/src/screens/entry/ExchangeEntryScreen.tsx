@@ -2,20 +2,19 @@ import {
   createExchangeFormSchema,
   EFFLUENTS,
   getClockTime,
-  GLUCOSE_STRENGTHS,
   listExchangeWarnings,
   suggestBag,
 } from '@cleartide/core';
 import { useState } from 'react';
 import { BagField, EffluentAdvice, LiveUf } from '../../components/entry/ExchangeFields';
 import { useEditedRecord } from '../../components/entry/useEditedRecord';
+import { useEntryForm } from '../../components/entry/useEntryForm';
 import { useEntrySubmit } from '../../components/entry/useEntrySubmit';
 import {
   FormChoiceField,
   FormDateTimeField,
   FormScreen,
   FormTextField,
-  useSchemaForm,
 } from '../../components/form';
 import { Columns } from '../../components/ui';
 import { useServices } from '../../hooks/contexts';
@@ -31,20 +30,24 @@ export function ExchangeEntryScreen({ route }: ScreenProps<'ExchangeEntry'>) {
   const { original, rejectedFields, saveRecord } = useEditedRecord('exchanges', route.params?.id);
   const { records: sessions } = useRecords('exchanges');
   const plan = useExchangePlan();
-  const [suggestion] = useState(() =>
-    original ? undefined : suggestBag(plan, sessions, getClockTime(clock.getNow()))
-  );
-  const bag = original ?? suggestion;
+  const getSuggestion = () =>
+    original ? undefined : suggestBag(plan, sessions, getClockTime(clock.getNow()));
+  const [suggestion] = useState(getSuggestion);
 
   // Drain and effluent are what the patient has just observed, so they are never prefilled.
-  const form = useSchemaForm(() => createExchangeFormSchema(clock), {
-    startedAt: original?.startedAt ?? clock.getNow(),
-    strengthPct: bag?.strengthPct ?? GLUCOSE_STRENGTHS[0],
-    fillMl: String(bag?.fillMl ?? ''),
-    drainMl: String(original?.drainMl ?? ''),
-    effluent: original?.effluent ?? undefined,
-    notes: original?.notes ?? '',
-  });
+  function getDefaultValues() {
+    const bag = original ?? getSuggestion();
+    return {
+      startedAt: original?.startedAt ?? clock.getNow(),
+      strengthPct: bag?.strengthPct ?? undefined,
+      fillMl: String(bag?.fillMl ?? ''),
+      drainMl: String(original?.drainMl ?? ''),
+      effluent: original?.effluent ?? undefined,
+      notes: original?.notes ?? '',
+    };
+  }
+
+  const form = useEntryForm(() => createExchangeFormSchema(clock), getDefaultValues);
   const submission = useEntrySubmit(form, {
     rejectedFields,
     listWarnings: (values) => listExchangeWarnings(values, formatter),
@@ -64,7 +67,7 @@ export function ExchangeEntryScreen({ route }: ScreenProps<'ExchangeEntry'>) {
           unit="mL"
           inputMode="numeric"
           selectTextOnFocus
-          autoFocus={!bag}
+          autoFocus={!original && !suggestion}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('drainMl')}

@@ -5,8 +5,9 @@ import { useFieldArray } from 'react-hook-form';
 import { LabPhotoField } from '../../components/entry/LabPhotoField';
 import { LabRowFields } from '../../components/entry/LabRowFields';
 import { useEditedRecord } from '../../components/entry/useEditedRecord';
+import { useEntryForm } from '../../components/entry/useEntryForm';
 import { useEntrySubmit } from '../../components/entry/useEntrySubmit';
-import { FormDateField, FormScreen, useSchemaForm } from '../../components/form';
+import { FormDateField, FormScreen } from '../../components/form';
 import { Button } from '../../components/ui';
 import { useAccount, usePatient, useServices } from '../../hooks/contexts';
 import { useLabPhoto } from '../../hooks/queries/usePhoto';
@@ -38,18 +39,21 @@ export function LabEntryScreen({ route }: ScreenProps<'LabEntry'>) {
   // Kept between attempts, so that saving again after a partial failure doubles no row.
   const rowIds = useRef(original ? [original.id] : []);
 
-  const form = useSchemaForm(() => createLabFormSchema(clock), {
-    sampledOn: original?.sampledOn ?? clock.getToday(),
-    rows: [
-      original
-        ? {
-            test: original.test,
-            value: formatter.formatLabInput(original.value),
-            unit: original.unit,
-          }
-        : EMPTY_ROW,
-    ],
-  });
+  const form = useEntryForm(
+    () => createLabFormSchema(clock),
+    () => ({
+      sampledOn: original?.sampledOn ?? clock.getToday(),
+      rows: [
+        original
+          ? {
+              test: original.test,
+              value: formatter.formatLabInput(original.value),
+              unit: original.unit,
+            }
+          : EMPTY_ROW,
+      ],
+    })
+  );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
 
   const submission = useEntrySubmit(form, {

@@ -7,8 +7,9 @@ import {
 } from '@cleartide/core';
 import { useFormContext } from 'react-hook-form';
 import { useEditedRecord } from '../../components/entry/useEditedRecord';
+import { useEntryForm } from '../../components/entry/useEntryForm';
 import { useEntrySubmit } from '../../components/entry/useEntrySubmit';
-import { FormDateTimeField, FormScreen, FormTextField, useSchemaForm } from '../../components/form';
+import { FormDateTimeField, FormScreen, FormTextField } from '../../components/form';
 import { Columns, Text } from '../../components/ui';
 import { usePatient, useServices } from '../../hooks/contexts';
 import { useRecords } from '../../hooks/queries/useRecords';
@@ -69,16 +70,19 @@ export function VitalsEntryScreen({ route }: ScreenProps<'VitalsEntry'>) {
     profile.dryWeightKg;
 
   const { formatInput } = formatter;
-  const form = useSchemaForm(() => createVitalsFormSchema(clock, formatter, original), {
-    takenAt: original?.takenAt ?? clock.getNow(),
-    systolic: formatInput('systolic', original?.systolic),
-    diastolic: formatInput('diastolic', original?.diastolic),
-    pulse: formatInput('pulse', original?.pulse),
-    weightKg: formatInput('weight', original?.weightKg),
-    tempC: formatInput('temperature', original?.tempC),
-    urineMl: formatInput('urine', original?.urineMl),
-    glucoseMmol: formatInput('glucose', original?.glucoseMmol),
-  });
+  const form = useEntryForm(
+    () => createVitalsFormSchema(clock, formatter, original),
+    () => ({
+      takenAt: original?.takenAt ?? clock.getNow(),
+      systolic: formatInput('systolic', original?.systolic),
+      diastolic: formatInput('diastolic', original?.diastolic),
+      pulse: formatInput('pulse', original?.pulse),
+      weightKg: formatInput('weight', original?.weightKg),
+      tempC: formatInput('temperature', original?.tempC),
+      urineMl: formatInput('urine', original?.urineMl),
+      glucoseMmol: formatInput('glucose', original?.glucoseMmol),
+    })
+  );
   const submission = useEntrySubmit(form, {
     rejectedFields,
     listWarnings: (values) => listVitalsWarnings(values, previousWeightKg, formatter),

@@ -9,11 +9,12 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import {
   LastRecordNotice,
   NotificationsDeniedNotice,
+  UnsentEffluentNotice,
   UnsentNotice,
 } from '../../components/home/HomeNotices';
 import { PlanCard } from '../../components/home/PlanCard';
 import { QuickActions } from '../../components/home/QuickActions';
-import { SummaryCards } from '../../components/home/SummaryCards';
+import { ReadingTiles, UfCard } from '../../components/home/SummaryCards';
 import {
   Callout,
   Card,
@@ -21,6 +22,7 @@ import {
   QueryBoundary,
   Section,
   usePullToRefresh,
+  type QueryState,
 } from '../../components/ui';
 import { usePatient } from '../../hooks/contexts';
 import { useActiveAlerts } from '../../hooks/queries/useAlerts';
@@ -28,19 +30,21 @@ import { useRecords } from '../../hooks/queries/useRecords';
 import { useTranslate } from '../../i18n/hooks';
 import { DropletIcon } from '../../theme/icons';
 
-function TodaySummary() {
+function TodaySummary({ alertsQuery }: { alertsQuery: QueryState }) {
   const t = useTranslate();
   const { today, isPatient, profile } = usePatient();
-  const { records: vitals } = useRecords('vitals');
-  const { records: exchanges, query } = useRecords('exchanges');
-  const { records: labs } = useRecords('labs');
+  const { records: vitals, query: vitalsQuery } = useRecords('vitals');
+  const { records: exchanges, query: exchangesQuery } = useRecords('exchanges');
+  const { records: labs, query: labsQuery } = useRecords('labs');
   const summary = useMemo(
     () => summarizeRecords({ vitals, exchanges, labs }, today),
     [vitals, exchanges, labs, today]
   );
+  // A summary of data that has not loaded would read as "no reading" or "no alerts".
+  const unloadedQuery = [exchangesQuery, vitalsQuery, labsQuery].find(({ data }) => !data);
 
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={unloadedQuery ?? alertsQuery}>
       {summary.lastRecordAt === undefined ? (
         <Card>
           <EmptyState
@@ -53,10 +57,13 @@ function TodaySummary() {
       ) : (
         <>
           {!isPatient && <LastRecordNotice lastRecordAt={summary.lastRecordAt} />}
-          <SummaryCards summary={summary} />
+          <UfCard summary={summary} />
         </>
       )}
       <PlanCard sessions={exchanges} />
+      {summary.lastRecordAt !== undefined && (
+        <ReadingTiles lastPressure={summary.lastPressure} lastWeight={summary.lastWeight} />
+      )}
     </QueryBoundary>
   );
 }
@@ -65,11 +72,18 @@ export function HomeScreen() {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
-  const { isPatient } = usePatient();
-  const { alerts } = useActiveAlerts();
-  const urgentAlerts = alerts.filter(needsUrgentCard);
-  const openAlerts = alerts.filter((alert) => alert.state === 'open' && !needsUrgentCard(alert));
-  const acknowledgedAlerts = alerts.filter(({ state }) => state === 'acknowledged');
+  const { isPatient, profile } = usePatient();
+  const { alerts, query: alertsQuery } = useActiveAlerts();
+  // The patient's acknowledgement must not move an unresolved alert out of a relative's sight.
+  const topAlerts = alerts.filter(
+    (alert) =>
+      needsUrgentCard(alert) || (isPatient ? alert.state === 'open' : alert.state !== 'resolved')
+  );
+  const urgentAlerts = topAlerts.filter(({ urgent }) => urgent);
+  const openAlerts = topAlerts.filter(({ urgent }) => !urgent);
+  const acknowledgedAlerts = isPatient
+    ? alerts.filter(({ state }) => state === 'acknowledged')
+    : [];
 
   // A new alert appears at the top, which may have been scrolled out of view.
   const scrollView = useRef<ScrollView>(null);
@@ -86,12 +100,13 @@ export function HomeScreen() {
           {urgentAlerts.map((alert) => (
             <UrgentAlertCard key={alert.id} alert={alert} />
           ))}
-          <HomeHeader alertCount={urgentAlerts.length + openAlerts.length} />
+          <UnsentEffluentNotice />
+          <HomeHeader alertCount={topAlerts.length} />
           <UnsentNotice />
           {openAlerts.map((alert) => (
             <AlertCard key={alert.id} alert={alert} />
           ))}
-          <TodaySummary />
+          <TodaySummary alertsQuery={alertsQuery} />
           {acknowledgedAlerts.length > 0 && (
             <Section title={t('home.stillOutOfRange')}>
               {acknowledgedAlerts.map((alert) => (
@@ -100,6 +115,9 @@ export function HomeScreen() {
             </Section>
           )}
           <NotificationsDeniedNotice />
+          {isPatient && profile.machine && (
+            <Callout icon={DropletIcon} message={t('safety.checkMachineFluid')} />
+          )}
           <Callout message={t('safety.emergencyNote')}>
             <CallClinicButton variant="secondary" />
           </Callout>

@@ -1,9 +1,10 @@
-import { createProfileFormSchema, nameSchema } from '@cleartide/core';
+import { createProfileFormSchema, listWeightWarnings, nameSchema } from '@cleartide/core';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import {
   FormScreen,
   FormTextField,
+  useConfirmWarnings,
   useLeaveGuard,
   useSchemaForm,
   useSubmit,
@@ -17,13 +18,16 @@ const relativeFormSchema = z.object({ displayName: nameSchema });
 
 function useProfileSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
-  save: (values: Output) => Promise<unknown>
+  save: (values: Output) => Promise<unknown>,
+  listWarnings: (values: Output) => string[] = () => []
 ) {
   const t = useTranslate();
   const showToast = useToast();
+  const confirmWarnings = useConfirmWarnings();
   const { api, cacheUpdates } = useAccount();
   const { leaveAfterSave } = useLeaveGuard(form.formState.isDirty);
   return useSubmit(form, async (values) => {
+    if (!(await confirmWarnings(listWarnings(values)))) return;
     await save(values);
     await cacheUpdates.applyUser(await api.getUser());
     showToast(t('form.saved'));
@@ -36,18 +40,29 @@ function PatientProfileForm() {
   const formatter = useFormatter();
   const { clock } = useServices();
   const { api, cacheUpdates } = useAccount();
-  const { displayName, birthDate, sex, modality, dialysisStart, dryWeightKg, dryWeightSetBy } =
-    usePatient().profile;
+  const {
+    displayName,
+    phone,
+    birthDate,
+    sex,
+    modality,
+    dialysisStart,
+    dryWeightKg,
+    dryWeightSetBy,
+  } = usePatient().profile;
   const form = useSchemaForm(() => createProfileFormSchema(clock, formatter, dryWeightKg), {
     displayName,
+    contactPhone: phone ?? '',
     birthDate,
     sex,
     modality,
     dialysisStart,
     dryWeightKg: formatter.formatInput('weight', dryWeightKg),
   });
-  const submission = useProfileSubmit(form, async (values) =>
-    cacheUpdates.applyProfile(await api.updateProfile(values))
+  const submission = useProfileSubmit(
+    form,
+    async (values) => cacheUpdates.applyProfile(await api.updateProfile(values)),
+    (values) => listWeightWarnings(values.dryWeightKg, dryWeightKg, formatter)
   );
   return (
     <FormScreen title={t('profile.editTitle')} form={form} submission={submission}>

@@ -9,7 +9,7 @@ import { useFamilyLinks } from '../../hooks/queries/useFamilyLinks';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import type { TabScreenProps } from '../../navigation/routes';
-import { isUserEntry } from '../../services/outbox/pendingWrite';
+import { listUnsentEntries } from '../../services/outbox/pendingWrite';
 import {
   BellIcon,
   CloudUploadIcon,
@@ -57,7 +57,7 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
   const { user, profile, isPatient } = usePatient();
   const callClinic = useCallClinic();
   const { activeLinks } = useFamilyLinks();
-  const unsentCount = useOutbox((writes) => writes.filter(isUserEntry).length);
+  const unsentCount = useOutbox((writes) => listUnsentEntries(writes).length);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
   const summary = isPatient
@@ -99,7 +99,7 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
             onPress={() => navigation.navigate('Family')}
           />
         )}
-        <MachineRow />
+        {(profile.machine !== null || profile.modality === 'APD') && <MachineRow />}
       </ListGroup>
       <ListGroup title={t('me.settingsGroup')}>
         <ListRow

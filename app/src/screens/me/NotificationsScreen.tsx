@@ -1,5 +1,6 @@
+import type { NoticeSettings } from '@cleartide/core';
 import { NotificationsDeniedNotice } from '../../components/home/HomeNotices';
-import { Callout, ListGroup, ScrollScreen, SwitchRow } from '../../components/ui';
+import { Callout, ListGroup, ScrollScreen, SwitchRow, useConfirm } from '../../components/ui';
 import { useAccount, usePatient, useServices } from '../../hooks/contexts';
 import { useExchangePlan } from '../../hooks/queries/useCareRecords';
 import { useReminderSetting } from '../../hooks/useReminders';
@@ -11,6 +12,7 @@ const NOTICE_SETTINGS = ['urgentAlerts', 'otherAlerts', 'messages'] as const;
 export function NotificationsScreen() {
   const t = useTranslate();
   const { platform } = useServices();
+  const confirm = useConfirm();
   const { outbox } = useAccount();
   const { user, isPatient } = usePatient();
   const hasPlan = useExchangePlan().length > 0;
@@ -20,6 +22,17 @@ export function NotificationsScreen() {
     t(platform.pushGateway ? 'notifications.withPush' : 'notifications.withoutPush'),
     t(`notifications.sentTo.${channel}`, { address: user.email ?? user.phone }),
   ];
+
+  async function changeSetting(setting: keyof NoticeSettings, isOn: boolean) {
+    const needsConfirmation = setting === 'urgentAlerts' && !isOn;
+    const confirmation = {
+      title: t('notifications.urgentOffTitle'),
+      message: t('notifications.urgentOffMessage'),
+      confirmLabel: t('notifications.turnOff'),
+    };
+    if (needsConfirmation && !(await confirm(confirmation))) return;
+    outbox.add('settings', { notices: { [setting]: isOn } });
+  }
 
   return (
     <ScrollScreen title={t('notifications.title')}>
@@ -36,7 +49,7 @@ export function NotificationsScreen() {
             title={t(`notifications.${setting}.title`)}
             description={t(`notifications.${setting}.description`)}
             value={user.notices[setting]}
-            onChange={(value) => outbox.add('settings', { notices: { [setting]: value } })}
+            onChange={(isOn) => changeSetting(setting, isOn)}
           />
         ))}
       </ListGroup>

@@ -17,7 +17,7 @@ import {
 import { useAccount } from '../../hooks/contexts';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useTranslate } from '../../i18n/hooks';
-import { isUserEntry, type PendingWrite } from '../../services/outbox/pendingWrite';
+import { listUnsentEntries, type PendingWrite } from '../../services/outbox/pendingWrite';
 import { CircleCheckIcon, CloudUploadIcon, PencilIcon } from '../../theme/icons';
 
 function RecordVersion({ title, record }: { title: string; record: PatientRecord }) {
@@ -31,15 +31,21 @@ function RecordVersion({ title, record }: { title: string; record: PatientRecord
 }
 
 /** Shows the loser of a conflict what was kept, and lets them put their own version back. */
-function Conflict({ write, kept }: { write: PendingWrite<'record'>; kept: PatientRecord }) {
+function Conflict({
+  write,
+  serverRecord,
+}: {
+  write: PendingWrite<'record'>;
+  serverRecord: PatientRecord;
+}) {
   const t = useTranslate();
   const { outbox, recordWrites } = useAccount();
   const { kind, record } = write.payload;
 
   function restoreOwnVersion() {
-    if (record.deleted) recordWrites.delete(kind, kept);
-    else recordWrites.update(kind, kept, record);
-    outbox.remove(write.id);
+    if (record.deleted) recordWrites.delete(kind, serverRecord);
+    else recordWrites.update(kind, serverRecord, record);
+    outbox.remove([write]);
   }
 
   return (
@@ -47,9 +53,9 @@ function Conflict({ write, kept }: { write: PendingWrite<'record'>; kept: Patien
       <Text variant="strong" tone="warning">
         {t('unsent.conflict')}
       </Text>
-      <RecordVersion title={t('unsent.keptVersion')} record={kept} />
+      <RecordVersion title={t('unsent.keptVersion')} record={serverRecord} />
       <RecordVersion title={t('unsent.ownVersion')} record={record} />
-      <Button label={t('unsent.acceptKept')} onPress={() => outbox.remove(write.id)} />
+      <Button label={t('unsent.acceptKept')} onPress={() => outbox.remove([write])} />
       <Button variant="secondary" label={t('unsent.restoreOwn')} onPress={restoreOwnVersion} />
     </Card>
   );
@@ -61,7 +67,8 @@ function UnsentRecord({ write }: { write: PendingWrite<'record'> }) {
   const { recordWrites } = useAccount();
   const { rejection } = write;
   const { kind, record } = write.payload;
-  if (rejection?.kept) return <Conflict write={write} kept={rejection.kept} />;
+  if (rejection?.serverRecord)
+    return <Conflict write={write} serverRecord={rejection.serverRecord} />;
   return (
     <Section>
       <RecordVersion title={t(`records.detail.${kind}`)} record={record} />
@@ -96,7 +103,7 @@ function UnsentContent({ write }: { write: PendingWrite<'labPhoto' | 'message'> 
         </Card>
       )}
       {write.rejection && (
-        <RejectionCallout rejection={write.rejection} onDiscard={() => outbox.remove(write.id)}>
+        <RejectionCallout rejection={write.rejection} onDiscard={() => outbox.remove([write])}>
           <Button
             label={t('common.retry')}
             onPress={() => outbox.replace({ ...write, rejection: undefined })}
@@ -109,21 +116,21 @@ function UnsentContent({ write }: { write: PendingWrite<'labPhoto' | 'message'> 
 
 export function UnsentScreen() {
   const t = useTranslate();
-  const { resume } = useAccount();
-  const entries = useOutbox((writes) => writes.filter(isUserEntry));
+  const { resumeSync } = useAccount();
+  const entries = listUnsentEntries(useOutbox((writes) => writes));
   const rejected = entries.filter(({ rejection }) => rejection);
   const waiting = entries.filter(({ rejection }) => !rejection);
   return (
     <Screen title={t('unsent.title')}>
       <List
         items={[...rejected, ...waiting]}
-        query={{ data: entries, error: null, refetch: resume }}
+        query={{ data: entries, error: null, refetch: resumeSync }}
         keyExtractor={({ id }) => String(id)}
         getItemType={({ entity }) => entity}
         header={
           waiting.length > 0 && (
             <Callout tone="primary" icon={CloudUploadIcon} message={t('unsent.explanation')}>
-              <Button variant="secondary" label={t('unsent.sendNow')} onPress={resume} />
+              <Button variant="secondary" label={t('unsent.sendNow')} onPress={resumeSync} />
             </Callout>
           )
         }

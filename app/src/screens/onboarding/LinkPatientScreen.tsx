@@ -6,6 +6,7 @@ import {
   useSchemaForm,
   useSubmit,
 } from '../../components/form';
+import { CloseAccountCard } from '../../components/me/CloseAccountCard';
 import { SignOutButton } from '../../components/me/SignOutButton';
 import { IconTile, ScreenIntro } from '../../components/ui';
 import { useAccount } from '../../hooks/contexts';
@@ -73,6 +74,7 @@ export function LinkPatientScreen() {
         hint={t('link.relationshipHint')}
       />
       {role === 'family' && <SignOutButton variant="link" />}
+      {role === 'family' && <CloseAccountCard userRole={role} />}
     </FormScreen>
   );
 }

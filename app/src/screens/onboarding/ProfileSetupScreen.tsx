@@ -23,6 +23,7 @@ export function ProfileSetupScreen() {
 
   const form = useSchemaForm(() => createProfileFormSchema(clock, formatter), {
     displayName: '',
+    contactPhone: '',
     birthDate: '',
     dialysisStart: '',
     dryWeightKg: '',

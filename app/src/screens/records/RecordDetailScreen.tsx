@@ -1,5 +1,6 @@
 import { isMachineSession, type PatientRecord, type RecordKind } from '@cleartide/core';
 import { useNavigation } from '@react-navigation/native';
+import { CallClinicButton } from '../../components/alerts/CallClinicButton';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { RecordBadges } from '../../components/records/RecordBadges';
 import { RECORD_KIND_UI } from '../../components/records/recordKindUi';
@@ -109,6 +110,11 @@ export function RecordDetailScreen({ route, navigation }: ScreenProps<'RecordDet
       {photo && <PhotoThumbnail source={photo} label={t('lab.photo')} />}
       {photo && 'writeId' in photo && <Text tone="warning">{t('photo.notSentYet')}</Text>}
       {isMachineSession(record) && <Callout icon={LockIcon} message={t('records.machineNote')} />}
+      {isPatient && 'effluent' in record && record.effluent === null && (
+        <Callout message={t('safety.checkMachineFluid')}>
+          <CallClinicButton variant="secondary" />
+        </Callout>
+      )}
     </ScrollScreen>
   );
 }
