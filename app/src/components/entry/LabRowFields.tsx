@@ -8,7 +8,7 @@ import {
 } from '@cleartide/core';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useRecords } from '../../hooks/queries/useRecords';
+import { useRecordsReader } from '../../hooks/queries/useRecords';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import { ChevronDownIcon, XIcon } from '../../theme/icons';
 import { FormChoiceField, FormTextField } from '../form';
@@ -66,7 +66,7 @@ export function LabRowFields({
 }) {
   const t = useTranslate();
   const { formatLabUnit } = useFormatter();
-  const { records: labs } = useRecords('labs');
+  const readLabs = useRecordsReader('labs');
   const { setValue, clearErrors } = useFormContext();
   const unitName = `rows.${index}.unit`;
   const { field, fieldState } = useController({ name: `rows.${index}.test` });
@@ -82,7 +82,7 @@ export function LabRowFields({
   function chooseTest(choice: TestChoice) {
     setIsOther(choice === OTHER_TEST);
     field.onChange(choice === OTHER_TEST ? '' : choice);
-    setValue(unitName, choice === OTHER_TEST ? '' : getLastLabUnit(labs, choice));
+    setValue(unitName, choice === OTHER_TEST ? '' : getLastLabUnit(readLabs().records, choice));
     clearErrors(unitName);
   }
 

@@ -17,10 +17,8 @@ export function showFieldErrors<Input extends FieldValues, Output>(
 
 export interface Submission {
   submit: () => Promise<void>;
-  isBusy: boolean;
   /** A failure that belongs to no field. */
   error: unknown;
-  hasFieldErrors: boolean;
 }
 
 /** Validates and submits a form once, however quickly its button is tapped again. */
@@ -45,6 +43,5 @@ export function useSubmit<Input extends FieldValues, Output>(
     }
   }
 
-  const { errors, isSubmitting: isBusy } = form.formState;
-  return { submit, isBusy, error, hasFieldErrors: Object.keys(errors).length > 0 };
+  return { submit, error };
 }

@@ -5,12 +5,17 @@ import {
   type RecordByKind,
   type RecordKind,
 } from '@cleartide/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { queryKeys } from '../../services/account/queryKeys';
 import type { Api } from '../../services/api';
 import { hasStatus } from '../../services/http/requestError';
-import { overlayRecords, selectRecordWrites } from '../../services/outbox/overlayRecords';
+import {
+  overlayRecords,
+  selectRecordWrites,
+  type RecordView,
+} from '../../services/outbox/overlayRecords';
+import type { PendingWrite } from '../../services/outbox/pendingWrite';
 import { useAccount, usePatient } from '../contexts';
 import { useOutbox } from '../useOutbox';
 
@@ -56,30 +61,51 @@ export function useRecordsQuery<Kind extends RecordKind>(kind: Kind) {
   });
 }
 
-/** Returns the cached records of a kind, newest first, with unsent writes laid over them. */
+const NO_PAGES: never[] = [];
+const lastViews = new WeakMap<object, { writes: PendingWrite<'record'>[]; view: unknown }>();
+
+/** Memoized across components, because several show the same records and each write changes them all. */
+function selectRecordView<Kind extends RecordKind>(
+  pages: RecordPage<Kind>[] = NO_PAGES,
+  writes: PendingWrite<'record'>[]
+): RecordView<Kind> {
+  const last = lastViews.get(pages);
+  if (last && shallow(last.writes, writes)) return last.view as RecordView<Kind>;
+  const view = overlayRecords<Kind>(
+    pages.flatMap(({ items }) => items).filter(({ deleted }) => !deleted),
+    writes
+  );
+  lastViews.set(pages, { writes, view });
+  return view;
+}
+
+/** Returns the cached records of a kind, newest first, with unsent writes applied. */
 export function useRecords<Kind extends RecordKind>(kind: Kind) {
   const query = useRecordsQuery(kind);
-  const pages = query.data?.pages;
   const writes = useOutbox((allWrites) => selectRecordWrites(allWrites, kind));
+  return { ...selectRecordView(query.data?.pages, writes), query };
+}
 
-  const view = useMemo(() => {
-    const serverRecords = pages?.flatMap(({ items }) => items).filter(({ deleted }) => !deleted);
-    return overlayRecords<Kind>(serverRecords ?? [], writes);
-  }, [pages, writes]);
-  return { ...view, query };
+/** Like `useRecords`, but reads on demand, so that a form does not render again when records change. */
+export function useRecordsReader<Kind extends RecordKind>(kind: Kind) {
+  const { queryClient, outbox } = useAccount();
+  return () =>
+    selectRecordView(
+      queryClient.getQueryData<InfiniteData<RecordPage<Kind>>>(queryKeys.records(kind))?.pages,
+      selectRecordWrites(outbox.listWrites(), kind)
+    );
 }
 
 /** Returns one record. One that is older than the cached pages, as an old alert's can be, is fetched. */
-export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | undefined) {
+export function useRecord<Kind extends RecordKind>(kind: Kind, id: string) {
   const { api } = useAccount();
   const { records, syncStates, query: listQuery } = useRecords(kind);
   const isCached =
-    id === undefined ||
     syncStates.has(id) ||
     listQuery.data?.pages.some(({ items }) => items.some((item) => item.id === id));
   const query = useQuery({
-    queryKey: queryKeys.record(id ?? ''),
-    queryFn: () => api.getRecord(kind, id ?? ''),
+    queryKey: queryKeys.record(id),
+    queryFn: () => api.getRecord(kind, id),
     enabled: !isCached,
     meta: { memoryOnly: true },
   });
@@ -90,7 +116,7 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | unde
   return {
     record,
     isDeleted: !record && (isCached || isDeletedOnServer),
-    syncState: syncStates.get(id ?? ''),
+    syncState: syncStates.get(id),
     query,
   };
 }

@@ -19,7 +19,7 @@ import {
 import { Columns } from '../../components/ui';
 import { useServices } from '../../hooks/contexts';
 import { useExchangePlan } from '../../hooks/queries/useCareRecords';
-import { useRecords } from '../../hooks/queries/useRecords';
+import { useRecordsReader } from '../../hooks/queries/useRecords';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -28,10 +28,10 @@ export function ExchangeEntryScreen({ route }: ScreenProps<'ExchangeEntry'>) {
   const formatter = useFormatter();
   const { clock } = useServices();
   const { original, rejectedFields, saveRecord } = useEditedRecord('exchanges', route.params?.id);
-  const { records: sessions } = useRecords('exchanges');
+  const readSessions = useRecordsReader('exchanges');
   const plan = useExchangePlan();
   const getSuggestion = () =>
-    original ? undefined : suggestBag(plan, sessions, getClockTime(clock.getNow()));
+    original ? undefined : suggestBag(plan, readSessions().records, getClockTime(clock.getNow()));
   const [suggestion] = useState(getSuggestion);
 
   // Drain and effluent are what the patient has just observed, so they are never prefilled.

@@ -12,7 +12,7 @@ import { useEntrySubmit } from '../../components/entry/useEntrySubmit';
 import { FormDateTimeField, FormScreen, FormTextField } from '../../components/form';
 import { Columns, Text } from '../../components/ui';
 import { usePatient, useServices } from '../../hooks/contexts';
-import { useRecords } from '../../hooks/queries/useRecords';
+import { useRecordsReader } from '../../hooks/queries/useRecords';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -63,10 +63,10 @@ export function VitalsEntryScreen({ route }: ScreenProps<'VitalsEntry'>) {
   const { clock } = useServices();
   const { profile } = usePatient();
   const { original, rejectedFields, saveRecord } = useEditedRecord('vitals', route.params?.id);
-  const { records } = useRecords('vitals');
-  const previousWeightKg =
+  const readVitals = useRecordsReader('vitals');
+  const getPreviousWeightKg = () =>
     original?.weightKg ??
-    records.find(({ weightKg }) => weightKg !== null)?.weightKg ??
+    readVitals().records.find(({ weightKg }) => weightKg !== null)?.weightKg ??
     profile.dryWeightKg;
 
   const { formatInput } = formatter;
@@ -85,7 +85,7 @@ export function VitalsEntryScreen({ route }: ScreenProps<'VitalsEntry'>) {
   );
   const submission = useEntrySubmit(form, {
     rejectedFields,
-    listWarnings: (values) => listVitalsWarnings(values, previousWeightKg, formatter),
+    listWarnings: (values) => listVitalsWarnings(values, getPreviousWeightKg(), formatter),
     save: saveRecord,
   });
 

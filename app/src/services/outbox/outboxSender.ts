@@ -114,9 +114,10 @@ export function startOutboxSender(
   }
 
   const unsubscribe = outbox.store.subscribe(({ writes }, previous) => {
-    const isWriteAdded = writes.length > previous.writes.length;
+    // A new write is sent in a later task, so that the screen shows it before any network work.
+    if (writes.length > previous.writes.length) return void setTimeout(drainQueues);
     // Any other change can release a blocked write.
-    for (const queue of QUEUES) if (isWriteAdded || !retryTimers.has(queue)) void drainQueue(queue);
+    for (const queue of QUEUES) if (!retryTimers.has(queue)) void drainQueue(queue);
   });
   drainQueues();
 

@@ -12,7 +12,7 @@ export interface SyncState {
   rejection?: Rejection;
 }
 
-interface RecordView<Kind extends RecordKind> {
+export interface RecordView<Kind extends RecordKind> {
   /** Newest first. */
   records: RecordByKind[Kind][];
   syncStates: Map<string, SyncState>;
