@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { AccessFactsLoader } from './access/accessQueries';
 import type { Tokens } from './auth/tokens';
 import type { Mailer } from './delivery/mailer';
 import type { SmsSender } from './delivery/smsSender';
@@ -19,6 +20,7 @@ export interface ServerDependencies {
 
 export interface ServerContext extends ServerDependencies {
   tokens: Tokens;
+  accessFacts: AccessFactsLoader;
   rateLimits: RateLimits;
   publisher: Publisher;
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createAccessFactsLoader } from './access/accessQueries';
 import { createTokens } from './auth/tokens';
 import type { ServerContext, ServerDependencies } from './context';
 import { migrateDatabase } from './db/migrate';
@@ -37,6 +38,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const context: ServerContext = {
     ...dependencies,
     tokens: createTokens(settings.authSecret),
+    accessFacts: createAccessFactsLoader(pool),
     rateLimits: createRateLimits(pool),
     publisher: createPublisher(io, isAdapterBusy),
   };

@@ -1,5 +1,6 @@
 import type { Role } from '@cleartide/core';
-import { queryIds, queryOptionalRow, type Database } from '../db/query';
+import DataLoader from 'dataloader';
+import { queryIds, queryRows, type Database } from '../db/query';
 
 export interface AccessFacts {
   userId: string;
@@ -11,24 +12,48 @@ export interface AccessFacts {
   familyLinkState: 'active' | 'revoked' | null;
 }
 
-/** Reads what the access check needs. Returns `undefined` when the session has ended. */
-export function selectAccessFacts(database: Database, sessionId: string, patientId?: string) {
-  return queryOptionalRow<AccessFacts>(
+interface AccessRequest {
+  sessionId: string;
+  patientId: string | undefined;
+}
+
+/** Returns the facts of each request, in order; `undefined` where the session has ended. */
+async function selectAccessFacts(database: Database, requests: readonly AccessRequest[]) {
+  const rows = await queryRows<AccessFacts & { requestIndex: number }>(
     database,
-    `SELECT users.id AS "userId", users.role, users.staff_clinic_id AS "staffClinicId",
-            patients.id AS "patientId", patients.clinic_id AS "patientClinicId",
-            link.state AS "familyLinkState"
-       FROM sessions
-       JOIN users ON users.id = sessions.user_id
-       LEFT JOIN LATERAL (
-              SELECT patient_id, state FROM family_links
-               WHERE users.role = 'family' AND family_user_id = users.id
-                 AND patient_id = coalesce($2, patient_id)
-               ORDER BY linked_at DESC LIMIT 1) AS link ON true
-       LEFT JOIN patients ON patients.id = coalesce($2, link.patient_id, users.id)
-      WHERE sessions.id = $1 AND sessions.expires_at > now() AND users.closed_at IS NULL`,
-    [sessionId, patientId]
+    `SELECT request.ordinal - 1 AS "requestIndex", facts.*
+       FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS request (session_id, patient_id, ordinal),
+            LATERAL (
+       SELECT users.id AS "userId", users.role, users.staff_clinic_id AS "staffClinicId",
+              patients.id AS "patientId", patients.clinic_id AS "patientClinicId",
+              link.state AS "familyLinkState"
+         FROM sessions
+         JOIN users ON users.id = sessions.user_id
+         LEFT JOIN LATERAL (
+                SELECT patient_id, state FROM family_links
+                 WHERE users.role = 'family' AND family_user_id = users.id
+                   AND patient_id = coalesce(request.patient_id, patient_id)
+                 ORDER BY linked_at DESC LIMIT 1) AS link ON true
+         LEFT JOIN patients ON patients.id = coalesce(request.patient_id, link.patient_id, users.id)
+        WHERE sessions.id = request.session_id AND sessions.expires_at > now()
+          AND users.closed_at IS NULL LIMIT 1) AS facts`,
+    [requests.map(({ sessionId }) => sessionId), requests.map(({ patientId }) => patientId)]
   );
+  const factsByIndex = new Map(rows.map((row) => [row.requestIndex, row]));
+  return requests.map((_request, index) => factsByIndex.get(index));
+}
+
+export type AccessFactsLoader = DataLoader<AccessRequest, AccessFacts | undefined>;
+
+/**
+ * Requests that arrive in one turn of the event loop share one query. Nothing is cached, and the
+ * query starts after each of them has arrived, so it sees every earlier revocation.
+ */
+export function createAccessFactsLoader(database: Database): AccessFactsLoader {
+  return new DataLoader((requests) => selectAccessFacts(database, requests), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
 }
 
 /** The ids of the users who can read patient `$1`: the patient, active family and clinic staff. */

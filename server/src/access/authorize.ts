@@ -2,7 +2,7 @@ import type { Role } from '@cleartide/core';
 import { findClinicIdByIngestKey } from '../clinics/clinicQueries';
 import type { ServerContext } from '../context';
 import { ApiError, createFieldError } from '../http/errors';
-import { selectAccessFacts, type AccessFacts } from './accessQueries';
+import type { AccessFacts } from './accessQueries';
 import { POLICY, type Action, type PartialGrant } from './policy';
 
 type Credentials = { token?: string; sessionId?: string };
@@ -49,7 +49,7 @@ export async function authorizeRequest(
     credentials.sessionId ?? (await context.tokens.verifyAccessToken(credentials.token));
   await context.rateLimits.countRequest(sessionId);
   const requestedPatientId = rule.scope === 'patient' ? await findPatientId?.() : undefined;
-  const facts = await selectAccessFacts(context.pool, sessionId, requestedPatientId);
+  const facts = await context.accessFacts.load({ sessionId, patientId: requestedPatientId });
   if (!facts) throw new ApiError('unauthorized');
 
   const allowedRoles: readonly (Role | null)[] = rule.roles;
