@@ -64,6 +64,13 @@ describe('the worklist', () => {
     expect(await listReasonTypes()).toEqual([]);
   });
 
+  test('leaves out a patient with old exchanges and recent vitals', async () => {
+    const patient = await createPatient();
+    await saveExchange(patient, 100);
+    await patient.post('/vitals', buildVitals({ weightKg: 60 }));
+    expect(await listReasonTypes()).toEqual([]);
+  });
+
   test('has a patient who joined days ago and has entered nothing', async () => {
     await backdateRow('patients', await createPatient());
     expect(await listReasonTypes()).toEqual([['noRecords']]);
@@ -95,6 +102,19 @@ describe('the worklist', () => {
         lastFullDayUf: { day: getTimeHoursAgo(24).slice(0, 10), ufMl: 300 },
       },
     ]);
+  });
+
+  test('gives each patient on a later page their own readings', async () => {
+    for (const systolic of [171, 172, 173, 174]) {
+      await (await createPatient(`Patient ${systolic}`)).post('/vitals', buildVitals({ systolic }));
+    }
+    const { nextCursor } = await clinic.staff.get('/worklist?limit=1');
+    expect(await clinic.staff.listItems(`/worklist?cursor=${nextCursor}`)).toMatchObject(
+      [172, 173, 174].map((systolic) => ({
+        displayName: `Patient ${systolic}`,
+        lastPressure: { systolic },
+      }))
+    );
   });
 
   describe('with an urgent alert that a clear bag has resolved', () => {

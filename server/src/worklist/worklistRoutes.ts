@@ -1,5 +1,4 @@
 import { createTextSchema, pageQuerySchema, patientOverviewPageSchema } from '@cleartide/core';
-import { slicePage } from '../http/paging';
 import { defineRoute } from '../http/route';
 import { listWorklist, searchPatients } from './worklistService';
 
@@ -12,10 +11,7 @@ export const worklistRoutes = [
     auditView: 'Worklist',
     query: pageQuerySchema,
     reply: patientOverviewPageSchema,
-    async handle({ context, clinicId, query }) {
-      const patients = await listWorklist(context.pool, clinicId);
-      return { ...slicePage(patients, query), totalCount: patients.length };
-    },
+    handle: ({ context, clinicId, query }) => listWorklist(context.pool, clinicId, query),
   }),
   defineRoute({
     method: 'GET',
@@ -25,9 +21,6 @@ export const worklistRoutes = [
     auditView: 'Patient list',
     query: pageQuerySchema.extend({ search: createTextSchema(100).default('') }),
     reply: patientOverviewPageSchema,
-    async handle({ context, clinicId, query }) {
-      const patients = await searchPatients(context.pool, clinicId, query.search);
-      return { ...slicePage(patients, query), totalCount: patients.length };
-    },
+    handle: ({ context, clinicId, query }) => searchPatients(context.pool, clinicId, query),
   }),
 ];

@@ -2,12 +2,14 @@ import {
   getLocalDay,
   HOUR_MS,
   type Alert,
-  type PatientOverview,
+  type PageQuery,
+  type PatientOverviewPage,
   type WorklistReason,
 } from '@cleartide/core';
 import { selectUnreviewedAlerts } from '../alerts/alertQueries';
 import type { Database } from '../db/query';
-import { selectPatientStatuses, type PatientStatus } from './worklistQueries';
+import { slicePage } from '../http/paging';
+import { selectLatestReadings, selectPatientStatuses, type PatientStatus } from './worklistQueries';
 
 const NO_RECORDS_TIMEOUT_MS = 48 * HOUR_MS;
 /** A cycler uploads every morning, so this is one missed night. */
@@ -21,6 +23,11 @@ const PRIORITY_ORDER: WorklistReason['type'][] = [
   'noRecords',
   'noUploads',
 ];
+
+interface AssessedPatient {
+  status: PatientStatus;
+  reasons: WorklistReason[];
+}
 
 const nameCollator = new Intl.Collator('en');
 
@@ -41,7 +48,7 @@ function listReasons(status: PatientStatus, alerts: Alert[]): WorklistReason[] {
     since: alert.createdAt,
     alert,
   }));
-  const { waitingSince, lastFullDayUf, machineSerial, machineSilentSince } = status;
+  const { waitingSince, lastFullDayUf, silentSince, machineSerial, machineSilentSince } = status;
   if (waitingSince) reasons.push({ type: 'unansweredMessage', since: waitingSince });
   // No more records are expected from a closed account.
   if (status.closed) return reasons;
@@ -54,8 +61,7 @@ function listReasons(status: PatientStatus, alerts: Alert[]): WorklistReason[] {
     const since = new Date(lastFullDayUf.day).toISOString();
     if (!isAlerted) reasons.push({ type: 'negativeUf', since, ...lastFullDayUf });
   }
-  const silentSince = status.lastRecordAt ?? status.joinedAt;
-  if (isOlderThan(silentSince, NO_RECORDS_TIMEOUT_MS))
+  if (silentSince && isOlderThan(silentSince, NO_RECORDS_TIMEOUT_MS))
     reasons.push({ type: 'noRecords', since: silentSince });
   if (
     machineSerial &&
@@ -67,38 +73,51 @@ function listReasons(status: PatientStatus, alerts: Alert[]): WorklistReason[] {
   return reasons;
 }
 
-async function listOverviews(database: Database, clinicId: string): Promise<PatientOverview[]> {
+async function listPatients(database: Database, clinicId: string): Promise<AssessedPatient[]> {
   const [statuses, alerts] = await Promise.all([
-    selectPatientStatuses(database, clinicId),
+    selectPatientStatuses(database, clinicId, new Date(Date.now() - NO_RECORDS_TIMEOUT_MS)),
     selectUnreviewedAlerts(database, clinicId),
   ]);
   const alertsByPatient = new Map<string, Alert[]>();
   for (const alert of alerts) {
     alertsByPatient.set(alert.patientId, [...(alertsByPatient.get(alert.patientId) ?? []), alert]);
   }
-  return statuses.map((status) => {
+  return statuses.map((status) => ({
+    status,
+    reasons: listReasons(status, alertsByPatient.get(status.patientId) ?? []).sort(compareReasons),
+  }));
+}
+
+/** The latest readings are only displayed, so they are loaded for the requested page alone. */
+async function buildOverviewPage(
+  database: Database,
+  patients: AssessedPatient[],
+  pageQuery: PageQuery
+): Promise<PatientOverviewPage> {
+  const { items, nextCursor } = slicePage(patients, pageQuery);
+  const patientIds = items.map(({ status }) => status.patientId);
+  const readingRows = await selectLatestReadings(database, patientIds);
+  const overviews = items.map(({ status, reasons }, index) => {
+    const readings = readingRows[index];
+    if (!readings) throw new Error(`selectLatestReadings returned no row at index ${index}`);
     const {
-      joinedAt: _joinedAt,
+      silentSince: _silentSince,
       waitingSince: _waitingSince,
       machineSilentSince: _machineSilentSince,
-      ...overview
+      ...details
     } = status;
-    const reasons = listReasons(status, alertsByPatient.get(status.patientId) ?? []);
-    return { ...overview, reasons: reasons.sort(compareReasons) };
+    return { ...details, ...readings, reasons };
   });
+  return { items: overviews, nextCursor, totalCount: patients.length };
 }
 
 /** Returns the patients who need attention, most pressing first. */
-export async function listWorklist(
-  database: Database,
-  clinicId: string
-): Promise<PatientOverview[]> {
-  return (await listOverviews(database, clinicId))
-    .flatMap((overview) =>
-      overview.reasons[0] ? [{ overview, topReason: overview.reasons[0] }] : []
-    )
+export async function listWorklist(database: Database, clinicId: string, pageQuery: PageQuery) {
+  const patients = (await listPatients(database, clinicId))
+    .flatMap((patient) => (patient.reasons[0] ? [{ patient, topReason: patient.reasons[0] }] : []))
     .sort((first, second) => compareReasons(first.topReason, second.topReason))
-    .map(({ overview }) => overview);
+    .map(({ patient }) => patient);
+  return buildOverviewPage(database, patients, pageQuery);
 }
 
 /** Ignores case, accents and punctuation, so that "obrien" finds "O’Brien" and "555-0142" a phone number. */
@@ -110,12 +129,19 @@ function normalizeSearchText(text: string): string {
 }
 
 /** Returns, by name, the patients whose name, contact or machine serial has every word of `search`. */
-export async function searchPatients(database: Database, clinicId: string, search: string) {
+export async function searchPatients(
+  database: Database,
+  clinicId: string,
+  { search, ...pageQuery }: PageQuery & { search: string }
+) {
   const words = normalizeSearchText(search).split(/\s+/);
-  return (await listOverviews(database, clinicId))
-    .filter(({ displayName, email, phone, machineSerial }) => {
+  const patients = (await listPatients(database, clinicId))
+    .filter(({ status: { displayName, email, phone, machineSerial } }) => {
       const text = normalizeSearchText([displayName, email, phone, machineSerial].join(' '));
       return words.every((word) => text.includes(word));
     })
-    .sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+    .sort((first, second) =>
+      nameCollator.compare(first.status.displayName, second.status.displayName)
+    );
+  return buildOverviewPage(database, patients, pageQuery);
 }
