@@ -20,8 +20,8 @@ export const SAMPLE_LOGINS = [
   { email: MAIN_PATIENT.email, description: 'App: CAPD patient' },
   { email: MAIN_PATIENT.relative.email, description: 'App: her son' },
   { email: MACHINE_PATIENT.email, description: 'App: APD patient with a machine' },
-  { email: SPANISH_PATIENT.email, description: 'App: patient with an urgent alert, in Spanish' },
-  { email: CHINESE_PATIENT.email, description: 'App: patient, in Chinese' },
+  { email: SPANISH_PATIENT.email, description: 'App: patient with an urgent alert' },
+  { email: CHINESE_PATIENT.email, description: 'App: patient who writes in Chinese' },
   { email: NURSE.email, description: 'Console: nurse' },
   { email: DOCTOR.email, description: 'Console: doctor' },
 ];

@@ -48,7 +48,7 @@ async function storeRecords<Kind extends RecordKind>(
 
   const records = inputs.map((input) => buildRecord(kind, input, patient.id));
   for (const record of records.filter(isRoutine)) {
-    await upsertRecord(pool, kind, record, record.updatedAt);
+    await upsertRecord(pool, kind, record, record.updatedAt, false);
   }
   for (const record of records.filter((record) => !isRoutine(record))) {
     await patient.callApi('POST', `/${kind}`, record);
