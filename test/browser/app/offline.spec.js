@@ -180,6 +180,15 @@ test('a cloudy exchange saved offline keeps its advice on Home', async ({ app })
   await expect(getText(app, 'your clinic has not received this')).toBeInViewport();
 });
 
+test('the advice for an unsent cloudy exchange is scrolled into view', async ({ app }) => {
+  await app.setViewportSize({ width: 390, height: 500 });
+  await getButton(app, 'Call clinic').scrollIntoViewIfNeeded();
+  await app.context().setOffline(true);
+  await logExchange(app, { effluent: 'Cloudy' });
+  await expect(getButton(app, '+ Exchange')).toBeVisible();
+  await expect(getText(app, 'Cloudy fluid can mean an infection')).toBeInViewport({ ratio: 1 });
+});
+
 test('a message is sent when only WebSocket is blocked', async ({ app, patient }) => {
   await app.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await app.reload();

@@ -1,5 +1,6 @@
 import { DAY_MS, getClockTime } from '@cleartide/core';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { usePatient, useServices } from '../../hooks/contexts';
 import { useDelayedEntries } from '../../hooks/useDelayedEntries';
 import { useNoticePermission } from '../../hooks/useNoticePermission';
@@ -11,13 +12,18 @@ import { EffluentCallout } from '../alerts/EffluentCallout';
 import { Button, Callout, ListGroup, ListRow } from '../ui';
 
 /** The server raises the urgent alert only once the exchange arrives, so until then Home gives the advice. */
-export function UnsentEffluentNotice() {
+export function UnsentEffluentNotice({ onLayout }: { onLayout: () => void }) {
   const effluent = selectWrites(useDelayedEntries(), 'record')
     .map(({ payload: { record } }) =>
       'effluent' in record && !record.deleted ? record.effluent : null
     )
     .find((appearance) => appearance === 'cloudy' || appearance === 'bloody');
-  return effluent ? <EffluentCallout effluent={effluent} isUnsent /> : null;
+  if (!effluent) return null;
+  return (
+    <View onLayout={onLayout}>
+      <EffluentCallout effluent={effluent} isUnsent />
+    </View>
+  );
 }
 
 /** Points to entries that were refused, or that could not be sent yet. */

@@ -1,5 +1,5 @@
 import { needsUrgentCard, summarizeRecords } from '@cleartide/core';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertCard } from '../../components/alerts/AlertCard';
@@ -91,7 +91,11 @@ export function HomeScreen() {
     .map(({ createdAt }) => createdAt)
     .sort()
     .at(-1);
-  useEffect(() => void scrollView.current?.scrollTo({ y: 0, animated: false }), [newestAlertAt]);
+  const scrollToTop = useCallback(
+    () => void scrollView.current?.scrollTo({ y: 0, animated: false }),
+    []
+  );
+  useEffect(scrollToTop, [scrollToTop, newestAlertAt]);
 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
@@ -100,7 +104,7 @@ export function HomeScreen() {
           {urgentAlerts.map((alert) => (
             <UrgentAlertCard key={alert.id} alert={alert} />
           ))}
-          <UnsentEffluentNotice />
+          <UnsentEffluentNotice onLayout={scrollToTop} />
           <HomeHeader alertCount={topAlerts.length} />
           <UnsentNotice />
           {openAlerts.map((alert) => (
