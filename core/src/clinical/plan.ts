@@ -1,6 +1,13 @@
 import type { CareRecord, PlannedExchange } from '../schemas/care';
 import type { DialysisSession } from '../schemas/records';
-import { getClockTime, getMinuteOfDay, getWallClockMs, MINUTE_MS } from '../time';
+import {
+  addDays,
+  getClockTime,
+  getLocalDay,
+  getMinuteOfDay,
+  getWallClockMs,
+  MINUTE_MS,
+} from '../time';
 import type { BagStrength } from './bags';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -58,7 +65,9 @@ export function computePlanProgress(
   sessions: readonly DialysisSession[],
   day: string
 ): PlanProgress {
+  const previousDay = addDays(day, -1);
   const clockTimes = sessions
+    .filter(({ startedAt }) => getLocalDay(startedAt) >= previousDay)
     .filter(
       ({ source, startedAt }) => source === 'manual' && belongsToPlanDay(plan, startedAt, day)
     )
