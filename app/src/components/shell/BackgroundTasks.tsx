@@ -7,11 +7,16 @@ import { useDeviceSync } from '../../hooks/useDeviceSync';
 import { useNotices } from '../../hooks/useNotices';
 import { useReminderSchedule } from '../../hooks/useReminders';
 
+/** A separate component, because every saved exchange renders it again. */
+function ReminderScheduler() {
+  useReminderSchedule();
+  return null;
+}
+
 /** Runs what must go on whichever screen is open. It renders nothing. */
 export function BackgroundTasks() {
   useDeviceSync();
   useNotices();
-  useReminderSchedule();
 
   // Keeps the cache filled, so that screens never opened before work offline too.
   useRecordsQuery('vitals');
@@ -20,5 +25,5 @@ export function BackgroundTasks() {
   useArticles();
   useMessages();
   useFamilyLinks();
-  return null;
+  return <ReminderScheduler />;
 }

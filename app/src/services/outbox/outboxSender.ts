@@ -3,6 +3,8 @@ import type { Outbox } from '../../store/outboxStore';
 import { isRefusal, type ServerError } from '../http/requestError';
 import { hasLostConflict, isUserEntry, type PendingWrite } from './pendingWrite';
 
+/** Lets the screen show a new write before the server's reply takes up the JavaScript thread. */
+const NEW_WRITE_DELAY_MS = 200;
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -114,8 +116,8 @@ export function startOutboxSender(
   }
 
   const unsubscribe = outbox.store.subscribe(({ writes }, previous) => {
-    // A new write is sent in a later task, so that the screen shows it before any network work.
-    if (writes.length > previous.writes.length) return void setTimeout(drainQueues);
+    if (writes.length > previous.writes.length)
+      return void setTimeout(drainQueues, NEW_WRITE_DELAY_MS);
     // Any other change can release a blocked write.
     for (const queue of QUEUES) if (!retryTimers.has(queue)) void drainQueue(queue);
   });
