@@ -1,10 +1,19 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import { getSharedTranslator } from '@cleartide/core';
-import sharp from 'sharp';
 import { CLINIC } from './clinic';
 import type { LabRow } from './labHistory';
 
 const FIRST_ROW_Y = 570;
 const ROW_HEIGHT = 78;
+
+/** Uses a child process, because the server disables the SVG decoder for this whole process. */
+function convertSvgToJpeg(svg: string): Buffer {
+  return execFileSync(process.execPath, ['--import', 'tsx', 'svgConverter.ts'], {
+    cwd: fileURLToPath(new URL('.', import.meta.url)),
+    input: svg,
+  });
+}
 
 function drawRow({ test, value, unit }: LabRow, index: number): string {
   return `<g transform="translate(0 ${FIRST_ROW_Y + index * ROW_HEIGHT})">
@@ -36,5 +45,5 @@ export function drawLabReportPhoto(patientName: string, sampledOn: string, rows:
       <text x="160" y="1440" font-size="26">Sample report. Not a real patient.</text>
     </g>
   </svg>`;
-  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+  return convertSvgToJpeg(svg);
 }

@@ -65,7 +65,7 @@ async function seedLabs(context: PatientContext): Promise<void> {
 
   for (const { sampledOn, rows } of panels.filter(({ hasPhoto }) => hasPhoto)) {
     const labIds = labs.filter((lab) => lab.sampledOn === sampledOn).map(({ id }) => id);
-    const photo = await drawLabReportPhoto(sample.profile.displayName, sampledOn, rows);
+    const photo = drawLabReportPhoto(sample.profile.displayName, sampledOn, rows);
     const upload = new FormData();
     upload.set('file', new Blob([new Uint8Array(photo)], { type: 'image/jpeg' }));
     const file = await patient.callApi<{ id: string }>('POST', '/files', upload);
