@@ -11,6 +11,8 @@ import { buildLabelRecord, importLabels } from '../../support/labelFiles';
 import { uploadPhoto } from '../../support/photos';
 import { getText, signIn } from './appPage';
 
+const ARTICLE_TITLE = 'Cloudy fluid: act at once';
+
 /** Gives a patient something to show on every screen, with the widest numbers that occur. */
 export async function fillPatientHistory({ server, clinic: { staff, machine }, patient }) {
   const patientId = patient.id;
@@ -70,7 +72,7 @@ export async function fillPatientHistory({ server, clinic: { staff, machine }, p
     imageFileId: photoFileId,
   });
   await staff.post('/messages', { id: randomUUID(), patientId, text: 'Please come in today.' });
-  const [article] = await staff.listItems('/articles');
+  const article = (await staff.listItems('/articles')).find(({ title }) => title === ARTICLE_TITLE);
   await staff.put(`/articles/${article.id}/published`, { published: true });
 }
 
@@ -157,7 +159,7 @@ export async function tourMainScreens(page, language, inspectScreen) {
   await goBack();
   await visitScreen('tab', t('tabs.Consult'));
   await visitScreen('tab', t('tabs.Articles'));
-  await visitAndReturn('Your dialysis');
+  await visitAndReturn(ARTICLE_TITLE);
 
   await visitScreen('tab', t('tabs.Me'));
   for (const name of [
