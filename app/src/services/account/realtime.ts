@@ -12,6 +12,8 @@ import { REQUEST_TIMEOUT_MS } from '../http/httpClient';
 import { ServerError, UnreachableError } from '../http/requestError';
 
 const RECONNECT_DELAY_MS = 2000;
+/** How long a message waits for the socket. Socket.IO reports a stalled handshake only after 20 seconds. */
+const SOCKET_WAIT_TIMEOUT_MS = 3000;
 /** Attempts are about five seconds apart, so this is about once a minute. */
 const FAILURES_PER_CATCH_UP = 12;
 
@@ -32,6 +34,8 @@ export function connectRealtime(
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
   let failureCount = 0;
+  let disconnectedAtMs = performance.now();
+  socket.on('disconnect', () => (disconnectedAtMs = performance.now()));
   socket.on('connect', () => (failureCount = 0));
   socket.on('connect_error', () => (failureCount += 1));
 
@@ -57,9 +61,11 @@ export function connectRealtime(
       socket.on('connect_error', () => failureCount % FAILURES_PER_CATCH_UP === 1 && listener());
     },
 
-    /** Uses HTTP once connecting has failed, because some networks block only WebSocket. */
+    /** Uses HTTP once connecting has failed or stalled, because some networks block only WebSocket. */
     async sendMessage(input: MessageInput): Promise<ConsultMessage> {
-      if (failureCount > 0)
+      const isStalled =
+        !socket.connected && performance.now() - disconnectedAtMs > SOCKET_WAIT_TIMEOUT_MS;
+      if (failureCount > 0 || isStalled)
         return client.sendRequest({ method: 'POST', url: '/messages', data: input });
       // Socket.IO would buffer the event and later send it out of order.
       if (!socket.connected) throw new UnreachableError('the socket is still connecting');
@@ -74,6 +80,7 @@ export function connectRealtime(
     /** Replaces the connection, which can be half-open after a suspension or a network change. */
     reconnect(): void {
       failureCount = 0;
+      disconnectedAtMs = performance.now();
       socket.disconnect().connect();
     },
 
