@@ -63,7 +63,7 @@ test('confirms the review of an urgent alert by name', async ({ page, patient })
 
 test('reports a review that failed', async ({ page, patient }) => {
   await raiseWeightAlert(patient);
-  await page.route('**/review', (route) => route.abort());
+  await page.route('**/review?*', (route) => route.abort());
   await page.getByRole('button', { name: 'Mark reviewed' }).click();
   await expect(page.getByText('“Mark reviewed” did not go through')).toBeVisible();
 });
