@@ -47,6 +47,7 @@ describe('a lab photo', () => {
     server.routes['POST /lab-photos'] = () => createPage({ ...lab, photoFileId });
     await takePhoto();
     await pressButton('Save');
+    await advanceTime(1000);
     const [{ body, headers }] = listRequests('POST /files');
 
     expect(body.getParts()).toMatchObject([
