@@ -5,16 +5,23 @@ import { FormChoiceField, FormDateField, FormTextField } from '../form';
 /** Where the birth date picker opens, so that most patients need not scroll back decades. */
 const INITIAL_BIRTH_DATE = '1960-01-01';
 
+export function NameField() {
+  const t = useTranslate();
+  return (
+    <FormTextField
+      name="displayName"
+      label={t('profile.name')}
+      autoComplete="name"
+      autoCapitalize="words"
+    />
+  );
+}
+
 export function ProfileFields() {
   const t = useTranslate();
   return (
     <>
-      <FormTextField
-        name="displayName"
-        label={t('profile.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField />
       <FormTextField
         name="contactPhone"
         label={t('profile.contactPhone')}

@@ -3,13 +3,12 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import {
   FormScreen,
-  FormTextField,
   useConfirmWarnings,
   useLeaveGuard,
   useSchemaForm,
   useSubmit,
 } from '../../components/form';
-import { DryWeightField, ProfileFields } from '../../components/profile/ProfileFields';
+import { DryWeightField, NameField, ProfileFields } from '../../components/profile/ProfileFields';
 import { useToast } from '../../components/ui';
 import { useAccount, usePatient, useServices } from '../../hooks/contexts';
 import { useFormatter, useTranslate } from '../../i18n/hooks';
@@ -81,12 +80,7 @@ function RelativeProfileForm() {
   const submission = useProfileSubmit(form, api.updateUser);
   return (
     <FormScreen title={t('profile.editTitle')} form={form} submission={submission}>
-      <FormTextField
-        name="displayName"
-        label={t('profile.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField />
     </FormScreen>
   );
 }

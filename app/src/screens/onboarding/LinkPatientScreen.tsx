@@ -8,6 +8,7 @@ import {
 } from '../../components/form';
 import { CloseAccountCard } from '../../components/me/CloseAccountCard';
 import { SignOutButton } from '../../components/me/SignOutButton';
+import { NameField } from '../../components/profile/ProfileFields';
 import { IconTile, ScreenIntro } from '../../components/ui';
 import { useAccount } from '../../hooks/contexts';
 import { useUser } from '../../hooks/queries/useUser';
@@ -62,12 +63,7 @@ export function LinkPatientScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
-        name="displayName"
-        label={t('profile.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField />
       <FormTextField
         name="relationship"
         label={t('link.relationship')}
